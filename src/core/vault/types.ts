@@ -1,0 +1,104 @@
+import type { BiometricFailure, BiometricPrompt } from '../../device/keyStore';
+import type { VaultId } from '../../models/vaultId';
+import type { EncryptedFileStore } from '../files/types';
+
+/** The vault stores any JSON value that has an id. */
+export interface StoredRecord {
+  id: string;
+}
+
+export interface RecordChange<T extends StoredRecord = StoredRecord> {
+  putRecords?: T[];
+  deleteRecordIds?: string[];
+}
+
+/** An unlocked vault. After `close`, every method rejects. */
+export interface VaultSession {
+  readonly vaultId: VaultId;
+  readonly files: EncryptedFileStore;
+  /** Aborted when `close` is called. Long operations stop on it. */
+  readonly signal: AbortSignal;
+  readRecords<T extends StoredRecord>(): Promise<{
+    records: T[];
+    damagedRecordIds: string[];
+  }>;
+  /** Applies `change` in one durable transaction. */
+  commit(change: RecordChange): Promise<void>;
+  /** Reads an encrypted value that is not a record, such as the draft. */
+  readEntry<T>(name: string): Promise<T | null>;
+  /** A null `value` deletes the entry. */
+  writeEntry(name: string, value: unknown): Promise<void>;
+  /** Finishes the writes already requested, then zeroes the data key. */
+  close(): Promise<void>;
+}
+
+/** A condition that prevents any unlock. None counts as a failed attempt. */
+export type VaultFault =
+  'deviceKeyUnreadable' | 'newerFormat' | 'storageFull' | 'storageUnreadable';
+
+export type FaultResult = { status: 'fault'; fault: VaultFault };
+
+export type VaultStatus =
+  | { status: 'needsSetup' }
+  | { status: 'locked'; lockoutSeconds: number }
+  | FaultResult;
+
+/** `lockoutSeconds` is the visible backoff; 0 allows another attempt now. */
+export type PasscodeFailure =
+  { status: 'rejected'; lockoutSeconds: number } | FaultResult;
+
+export type UnlockSuccess = { status: 'success'; session: VaultSession };
+export type UnlockResult = UnlockSuccess | PasscodeFailure;
+export type PasscodeResult = { status: 'success' } | PasscodeFailure;
+
+/** The new passcode was refused: "Choose a different passcode". */
+export type PasscodeInUse = { status: 'passcodeInUse' };
+
+/**
+ * Operations on the header and its two key slots. They run one at a time. Each
+ * one that takes a session checks `passcode` against that vault only, with the
+ * same backoff as an unlock.
+ */
+export interface VaultManager {
+  getStatus(): Promise<VaultStatus>;
+  setUp(passcode: string): Promise<UnlockResult | PasscodeInUse>;
+  unlockWithPasscode(passcode: string): Promise<UnlockResult>;
+  unlockWithBiometrics(
+    prompt: BiometricPrompt,
+  ): Promise<UnlockResult | { status: BiometricFailure }>;
+  verifyPasscode(
+    session: VaultSession,
+    passcode: string,
+  ): Promise<PasscodeResult>;
+  changePasscode(
+    session: VaultSession,
+    passcode: string,
+    newPasscode: string,
+  ): Promise<PasscodeResult | PasscodeInUse>;
+  setDecoyPasscode(
+    session: VaultSession,
+    passcode: string,
+    decoyPasscode: string,
+  ): Promise<PasscodeResult | PasscodeInUse>;
+  clearDecoyPasscode(
+    session: VaultSession,
+    passcode: string,
+  ): Promise<PasscodeResult>;
+  /** Stores or deletes the biometric key. Does nothing in the decoy. */
+  setBiometricKeyStored(
+    session: VaultSession,
+    isStored: boolean,
+  ): Promise<void>;
+  /** On success `session` is closed and the status is `needsSetup`. */
+  wipe(session: VaultSession, passcode: string): Promise<PasscodeResult>;
+  /** Erases both vaults and the device secret, for an unrecoverable fault. */
+  startOver(): Promise<void>;
+}
+
+export interface VaultManagerOptions {
+  /**
+   * Removes what a vault keeps outside its directory: settings, reminders and
+   * snapshots. Runs after its slot is erased, and again after an interruption.
+   */
+  onVaultErased(vaultId: VaultId): Promise<void>;
+}

@@ -1,0 +1,7 @@
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  getState(): LifecycleState;
+  /** Returns the function that unsubscribes `listener`. */
+  subscribe(listener: (state: LifecycleState) => void): () => void;
+}

@@ -1,0 +1,7 @@
+export interface Display {
+  /** Returns the level that `setBrightness` needs to restore this state. */
+  getBrightness(): Promise<number>;
+  /** `level` is 0 to 1, or a value that `getBrightness` returned. */
+  setBrightness(level: number): Promise<void>;
+  setKeepAwake(isEnabled: boolean): Promise<void>;
+}

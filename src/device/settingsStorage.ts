@@ -1,0 +1,6 @@
+/** Unencrypted key-value storage. It must never receive a secret. */
+export interface SettingsStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -12,3 +12,9 @@ export class DamagedFileError extends Error {
 export class CancelledError extends Error {
   override name = 'CancelledError';
 }
+
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new CancelledError('signal is aborted');
+  }
+}

@@ -22,9 +22,12 @@ export interface VaultSession {
     records: T[];
     damagedRecordIds: string[];
   }>;
-  /** Applies `change` in one durable transaction. */
+  /** Applies `change` in one durable transaction: deletes, then puts. */
   commit(change: RecordChange): Promise<void>;
-  /** Reads an encrypted value that is not a record, such as the draft. */
+  /**
+   * Reads an encrypted value that is not a record, such as the draft. Returns
+   * null if it is missing or damaged. `name` is stored unencrypted.
+   */
   readEntry<T>(name: string): Promise<T | null>;
   /** A null `value` deletes the entry. */
   writeEntry(name: string, value: unknown): Promise<void>;
@@ -57,7 +60,8 @@ export type PasscodeInUse = { status: 'passcodeInUse' };
 /**
  * Operations on the header and its two key slots. They run one at a time. Each
  * one that takes a session checks `passcode` against that vault only, with the
- * same backoff as an unlock.
+ * same backoff as an unlock. One session is open at a time: a successful unlock
+ * closes the previous one.
  */
 export interface VaultManager {
   getStatus(): Promise<VaultStatus>;

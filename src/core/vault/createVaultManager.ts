@@ -1,0 +1,254 @@
+import type { BiometricPrompt } from '../../device/keyStore';
+import type { StorageServices } from '../../device/services';
+import { VAULT_IDS, type VaultId } from '../../models/vaultId';
+import { createTaskQueue } from '../createTaskQueue';
+import { CancelledError } from '../errors';
+import { catchFault } from './faults';
+import {
+  initializeInstall,
+  isNewInstall,
+  withHeaderContext,
+} from './headerContext';
+import { zeroKeyAfter } from './keys';
+import { openVaultSession } from './openVaultSession';
+import {
+  attemptPasscode,
+  createRejection,
+  getVisibleLockoutSeconds,
+  refreshBackoffs,
+  resetBackoffs,
+  type PasscodeMatch,
+} from './passcodeAttempt';
+import {
+  clearDecoy,
+  eraseSlot,
+  finishCleanup,
+  replaceDecoy,
+  rewrapDataKey,
+  setUpVault,
+  type SlotContext,
+} from './slotOperations';
+import type {
+  VaultManager,
+  VaultManagerOptions,
+  VaultSession,
+  VaultStatus,
+} from './types';
+import { isMainDataKey } from './vaultStorage';
+
+const SUCCESS = { status: 'success' } as const;
+
+function assertPasscodeFormat(passcode: string) {
+  if (!/^\d{6}$/.test(passcode)) {
+    throw new RangeError('a new passcode must be exactly 6 ASCII digits');
+  }
+}
+
+/** For a write that is repeated later, and must not fail this operation. */
+async function ignoreFailure(write: Promise<void> | undefined) {
+  await write?.catch(() => undefined);
+}
+
+export function createVaultManager(
+  services: StorageServices,
+  { onVaultErased }: VaultManagerOptions,
+): VaultManager {
+  const { fileSystem, keyStore } = services;
+  const enqueue = createTaskQueue();
+  let openVault: { session: VaultSession; dataKey: Uint8Array } | undefined;
+
+  function withContext<T>(action: (context: SlotContext) => Promise<T>) {
+    return withHeaderContext(services, context =>
+      action(Object.assign(context, { onVaultErased })),
+    );
+  }
+
+  function runOperation<T>(operation: () => Promise<T>) {
+    return enqueue(() => catchFault(fileSystem, operation()));
+  }
+
+  function closeSession() {
+    return ignoreFailure(openVault?.session.close());
+  }
+
+  function getDataKey(session: VaultSession) {
+    if (openVault?.session !== session || session.signal.aborted) {
+      throw new CancelledError('session is closed');
+    }
+    return openVault.dataKey;
+  }
+
+  /** Runs `action` if `passcode` is the passcode of the session's vault. */
+  function runWithPasscode<T>(
+    session: VaultSession,
+    passcode: string,
+    action: (context: SlotContext, match: PasscodeMatch) => Promise<T>,
+  ) {
+    return enqueue(() => {
+      getDataKey(session);
+      const operation = withContext(async context => {
+        const match = await attemptPasscode(context, passcode, [
+          session.vaultId,
+        ]);
+        return match.status === 'matched'
+          ? zeroKeyAfter(match.dataKey, action(context, match))
+          : match;
+      });
+      return catchFault(fileSystem, operation);
+    });
+  }
+
+  async function startSession(vaultId: VaultId, dataKey: Uint8Array) {
+    await closeSession();
+    try {
+      const session = await openVaultSession(services, vaultId, dataKey);
+      openVault = { session, dataKey };
+      return { ...SUCCESS, session };
+    } catch (error) {
+      dataKey.fill(0);
+      throw error;
+    }
+  }
+
+  async function getStatus(context: SlotContext): Promise<VaultStatus> {
+    await ignoreFailure(finishCleanup(context));
+    if (context.header.setupVaultId) {
+      return { status: 'needsSetup' };
+    }
+    await ignoreFailure(refreshBackoffs(context));
+    const lockoutSeconds = getVisibleLockoutSeconds(context);
+    return { status: 'locked', lockoutSeconds };
+  }
+
+  async function unlockWithPasscode(context: SlotContext, passcode: string) {
+    const match = await attemptPasscode(context, passcode, VAULT_IDS);
+    return match.status === 'matched'
+      ? startSession(match.vaultId, match.dataKey)
+      : match;
+  }
+
+  async function unlockWithBiometrics(
+    context: SlotContext,
+    prompt: BiometricPrompt,
+  ) {
+    const unavailable = { status: 'unavailable' } as const;
+    if (context.header.setupVaultId) {
+      return unavailable;
+    }
+    if (getVisibleLockoutSeconds(context) > 0) {
+      return createRejection(context);
+    }
+    const result = await keyStore
+      .readBiometricKey(prompt)
+      .catch(() => unavailable);
+    if (result.status !== 'success') {
+      return result;
+    }
+    if (!(await isMainDataKey(services, result.key))) {
+      return unavailable;
+    }
+    // On a full disk, this is the only way in to delete something.
+    await ignoreFailure(resetBackoffs(context));
+    return startSession('main', result.key);
+  }
+
+  async function setUp(context: SlotContext, passcode: string) {
+    // After a repeated call there is nothing to set up, and nothing is erased.
+    const { setupVaultId } = context.header;
+    const result = setupVaultId
+      ? await setUpVault(context, setupVaultId, passcode)
+      : SUCCESS;
+    return result.status === 'success'
+      ? unlockWithPasscode(context, passcode)
+      : result;
+  }
+
+  return {
+    getStatus: () =>
+      runOperation<VaultStatus>(async () =>
+        (await isNewInstall(services))
+          ? { status: 'needsSetup' }
+          : withContext(getStatus),
+      ),
+
+    async setUp(passcode) {
+      assertPasscodeFormat(passcode);
+      return runOperation(async () => {
+        if (await isNewInstall(services)) {
+          await initializeInstall(services);
+        }
+        return withContext(context => setUp(context, passcode));
+      });
+    },
+
+    unlockWithPasscode: passcode =>
+      runOperation(() =>
+        withContext(context => unlockWithPasscode(context, passcode)),
+      ),
+
+    unlockWithBiometrics: prompt =>
+      runOperation(() =>
+        withContext(context => unlockWithBiometrics(context, prompt)),
+      ),
+
+    verifyPasscode: (session, passcode) =>
+      runWithPasscode(session, passcode, async () => SUCCESS),
+
+    async changePasscode(session, passcode, newPasscode) {
+      assertPasscodeFormat(newPasscode);
+      return runWithPasscode(session, passcode, (context, match) =>
+        rewrapDataKey(context, match, newPasscode),
+      );
+    },
+
+    async setDecoyPasscode(session, passcode, decoyPasscode) {
+      assertPasscodeFormat(decoyPasscode);
+      return runWithPasscode(session, passcode, async context =>
+        decoyPasscode === passcode
+          ? { status: 'passcodeInUse' }
+          : replaceDecoy(context, session.vaultId, decoyPasscode),
+      );
+    },
+
+    clearDecoyPasscode: (session, passcode) =>
+      runWithPasscode(session, passcode, context =>
+        clearDecoy(context, session.vaultId),
+      ),
+
+    setBiometricKeyStored: (session, isStored) =>
+      enqueue(async () => {
+        // A copy, because a lock during the write zeroes the session's key.
+        const dataKey = getDataKey(session).slice();
+        try {
+          if (session.vaultId === 'main') {
+            await (isStored
+              ? keyStore.writeBiometricKey(dataKey)
+              : keyStore.deleteBiometricKey());
+          }
+        } finally {
+          dataKey.fill(0);
+        }
+      }),
+
+    wipe: (session, passcode) =>
+      runWithPasscode(session, passcode, async context => {
+        await eraseSlot(context, session.vaultId);
+        await closeSession();
+        await ignoreFailure(finishCleanup(context));
+        return SUCCESS;
+      }),
+
+    startOver: () =>
+      enqueue(async () => {
+        await closeSession();
+        // The data goes last, so an interruption leaves a fault that offers to
+        // start over again.
+        await keyStore.deleteDeviceSecret();
+        await keyStore.deleteBiometricKey();
+        for (const vaultId of VAULT_IDS) {
+          await onVaultErased(vaultId);
+        }
+        await fileSystem.remove(fileSystem.dataDirectory);
+      }),
+  };
+}

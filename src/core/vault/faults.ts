@@ -1,0 +1,32 @@
+import type { FileSystem } from '../../device/fileSystem';
+import { isStorageFull } from '../detectStorageFull';
+import type { FaultResult, VaultFault } from './types';
+
+export class VaultFaultError extends Error {
+  override name = 'VaultFaultError';
+  readonly fault: VaultFault;
+
+  constructor(fault: VaultFault, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.fault = fault;
+  }
+}
+
+/** Awaits `operation`, and turns its failure into the fault that caused it. */
+export async function catchFault<T>(
+  fileSystem: FileSystem,
+  operation: Promise<T>,
+): Promise<T | FaultResult> {
+  try {
+    return await operation;
+  } catch (error) {
+    if (error instanceof VaultFaultError) {
+      return { status: 'fault', fault: error.fault };
+    }
+    const isFull = await isStorageFull(fileSystem, error);
+    return {
+      status: 'fault',
+      fault: isFull ? 'storageFull' : 'storageUnreadable',
+    };
+  }
+}

@@ -1,3 +1,7 @@
+// Hermes and Expo provide these, but React Native's types don't declare them.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+declare const TextDecoder: new () => { decode(bytes: Uint8Array): string };
+
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
 

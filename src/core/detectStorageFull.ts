@@ -28,7 +28,7 @@ export async function detectStorageFull<T>(
     return await write;
   } catch (error) {
     throw (await isStorageFull(fileSystem, error))
-      ? new StorageFullError('write failed: no free space', { cause: error })
+      ? new StorageFullError(`write failed for lack of space: ${String(error)}`)
       : error;
   }
 }

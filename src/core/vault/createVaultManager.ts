@@ -121,6 +121,9 @@ export function createVaultManager(
   }
 
   async function unlockWithPasscode(context: SlotContext, passcode: string) {
+    if (context.header.setupVaultId) {
+      return createRejection(context);
+    }
     const match = await attemptPasscode(context, passcode, VAULT_IDS);
     return match.status === 'matched'
       ? startSession(match.vaultId, match.dataKey)

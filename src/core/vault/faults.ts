@@ -6,8 +6,8 @@ export class VaultFaultError extends Error {
   override name = 'VaultFaultError';
   readonly fault: VaultFault;
 
-  constructor(fault: VaultFault, message: string, options?: ErrorOptions) {
-    super(message, options);
+  constructor(fault: VaultFault, message: string) {
+    super(message);
     this.fault = fault;
   }
 }

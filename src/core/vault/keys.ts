@@ -62,11 +62,10 @@ export async function loadDeviceSecret(
     }
     // A copy, because the caller zeroes it.
     return Uint8Array.from(deviceSecret);
-  } catch (cause) {
+  } catch (error) {
     throw new VaultFaultError(
       'deviceKeyUnreadable',
-      'deviceSecret is unreadable',
-      { cause },
+      `deviceSecret is unreadable: ${String(error)}`,
     );
   }
 }

@@ -1,5 +1,8 @@
 export interface Uptime {
-  /** Changes at every reboot and at no other time. */
+  /**
+   * Changes only at a reboot. iOS misses a reboot after which `uptimeMs` has
+   * already passed its last reading, so elapsed time is never overestimated.
+   */
   bootId: string;
   /** Time since boot, including sleep. Setting the date does not change it. */
   uptimeMs: number;

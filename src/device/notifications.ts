@@ -9,6 +9,7 @@ export interface ScheduledNotification {
 }
 
 export interface Notifications {
+  /** Android reports `denied` before the first request too. */
   readonly permission: Permission;
   /** The platform's limit on pending notifications for the whole app. */
   readonly maxPendingCount: number;

@@ -7,7 +7,10 @@ export interface GradientProps {
   colors: readonly [string, string];
 }
 
-/** Blurs the whole window, modals included, for as long as it is mounted. */
+/**
+ * Hides the app for as long as it is mounted: on iOS a blur over the whole
+ * window, modals included; on Android an opaque view that fills its parent.
+ */
 export interface PrivacyCoverProps {
   colorScheme: 'light' | 'dark';
 }
@@ -28,6 +31,7 @@ export interface ScannedCode {
 }
 
 export interface CodeScannerProps extends CameraViewProps {
+  /** Read once, when the scanner mounts. */
   formats: readonly BarcodeFormat[];
   /** Called repeatedly while a code stays in view. */
   onCode(code: ScannedCode): void;

@@ -1,0 +1,2 @@
+// NativeWind compiles global.css; the import has no exports.
+declare module '*.css';

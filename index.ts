@@ -1,0 +1,13 @@
+// `expo` comes first: it installs the standard URL and TextDecoder.
+import { registerRootComponent } from 'expo';
+import 'react-native-get-random-values';
+import './global.css';
+
+import { createElement } from 'react';
+
+import { App } from './src/App';
+import { createNativeServices } from './src/device/native/createNativeServices';
+
+const services = createNativeServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,44 @@
+import { number, object, type InferType } from 'yup';
+
+import {
+  createEnumSchema,
+  lineSchema,
+  recordBaseSchema,
+  textSchema,
+} from './recordBase';
+
+export const TOTP_ALGORITHMS = ['SHA1', 'SHA256', 'SHA512'] as const;
+
+const totpSchema = object({
+  /** Upper-case base32 without padding. */
+  secret: lineSchema.matches(/^[A-Z2-7]+$/),
+  issuer: lineSchema,
+  account: lineSchema,
+  digits: number().integer().min(6).max(8).defined(),
+  period: number().integer().min(1).defined(),
+  algorithm: createEnumSchema(TOTP_ALGORITHMS),
+});
+
+export const loginSchema = recordBaseSchema.shape({
+  type: createEnumSchema(['login']),
+  title: lineSchema,
+  website: lineSchema,
+  username: lineSchema,
+  password: lineSchema,
+  notes: textSchema,
+  totp: totpSchema.defined().nullable(),
+});
+
+export const API_CREDENTIAL_KINDS = ['token', 'ssh', 'dbUrl', 'other'] as const;
+
+export const apiCredentialSchema = recordBaseSchema.shape({
+  type: createEnumSchema(['apiCredential']),
+  kind: createEnumSchema(API_CREDENTIAL_KINDS),
+  title: lineSchema,
+  secret: textSchema,
+  notes: textSchema,
+});
+
+export type Totp = InferType<typeof totpSchema>;
+export type Login = InferType<typeof loginSchema>;
+export type ApiCredential = InferType<typeof apiCredentialSchema>;

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** A screen's root. `Footer` or `ScrollContent` adds the bottom inset. */
+export function Screen({ children }: { children: ReactNode }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      {children}
+    </View>
+  );
+}

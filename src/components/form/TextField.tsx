@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { t } from '../../i18n';
+import { IconButton } from '../IconButton';
+import { FieldFrame, type FieldMessages } from './FieldFrame';
+import { Input, type InputProps } from './Input';
+import { NEXT_KEY_PROPS } from './nextKeyProps';
+
+export interface TextFieldProps extends InputProps, FieldMessages {
+  label: string;
+  /** Masks a single-line value, with a button that shows it. */
+  isSecret?: boolean;
+  /** IconButtons at the end of the box. */
+  trailing?: ReactNode;
+}
+
+/** The return key moves to the next input, unless `returnKeyType` is given. */
+export function TextField({
+  label,
+  error,
+  warning,
+  hint,
+  isSecret = false,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const { multiline, returnKeyType } = inputProps;
+
+  return (
+    <FieldFrame {...{ label, error, warning, hint, isFocused }}>
+      <Input
+        aria-label={label}
+        isVerbatim={isSecret}
+        variant={isSecret ? 'mono' : 'body'}
+        secureTextEntry={isSecret && !isRevealed}
+        {...(!multiline && !returnKeyType && NEXT_KEY_PROPS)}
+        {...inputProps}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          { flex: 1, marginLeft: 16, paddingVertical: 13 },
+          multiline && { minHeight: 104, maxHeight: 240 },
+        ]}
+      />
+      <View className="min-w-4 flex-row self-start p-0.5 pt-[3px]">
+        {isSecret && (
+          <IconButton
+            variant="subtle"
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isRevealed ? 'field.hide' : 'field.show', { label })}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+/** Returns a context, and a hook that throws when its provider is missing. */
+export function createRequiredContext<T>(name: string) {
+  const Context = createContext<T | null>(null);
+
+  function useRequiredContext(): T {
+    const value = useContext(Context);
+    if (value === null) {
+      throw new Error(`${name} has no provider above this component`);
+    }
+    return value;
+  }
+
+  return [Context, useRequiredContext] as const;
+}

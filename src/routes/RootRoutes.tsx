@@ -1,0 +1,47 @@
+import { useSyncExternalStore } from 'react';
+import { Provider } from 'react-redux';
+
+import { useLifecycleState } from '../hooks/useLifecycleState';
+import { useServices } from '../hooks/useServices';
+import { useTheme } from '../hooks/useTheme';
+import { useVaultAccess } from '../hooks/useVaultAccess';
+import { VaultSessionContext } from '../hooks/useVaultSession';
+import type { AccessState } from '../reducers/vaultAccess';
+import { LockedRoutes } from './LockedRoutes';
+import { VaultRoutes } from './VaultRoutes';
+
+function AccessRoutes({ state }: { state: AccessState }) {
+  switch (state.status) {
+    case 'loading':
+      return null;
+    case 'unlocked':
+      return (
+        <Provider store={state.store}>
+          <VaultSessionContext value={state.session}>
+            <VaultRoutes startRoutes={state.startRoutes} />
+          </VaultSessionContext>
+        </Provider>
+      );
+    default:
+      return <LockedRoutes key={state.status} vaultStatus={state} />;
+  }
+}
+
+function AppSwitcherCover() {
+  const { PrivacyCover } = useServices().views;
+  const { colorScheme } = useTheme();
+  const isActive = useLifecycleState() === 'active';
+  return isActive ? null : <PrivacyCover colorScheme={colorScheme} />;
+}
+
+export function RootRoutes() {
+  const access = useVaultAccess();
+  const state = useSyncExternalStore(access.subscribe, access.getState);
+  return (
+    <>
+      <AccessRoutes state={state} />
+      {/* The biometric prompt makes iOS inactive; it must not blur the keypad. */}
+      {state.status !== 'locked' && <AppSwitcherCover />}
+    </>
+  );
+}

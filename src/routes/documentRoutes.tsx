@@ -1,0 +1,3 @@
+export type DocumentRouteParams = Record<never, never>;
+
+export const documentRoutes = <></>;

@@ -1,0 +1,3 @@
+export type LoginRouteParams = Record<never, never>;
+
+export const loginRoutes = <></>;

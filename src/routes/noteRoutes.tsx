@@ -1,0 +1,3 @@
+export type NoteRouteParams = Record<never, never>;
+
+export const noteRoutes = <></>;

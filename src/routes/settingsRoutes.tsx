@@ -1,0 +1,3 @@
+export type SettingsRouteParams = Record<never, never>;
+
+export const settingsRoutes = <></>;

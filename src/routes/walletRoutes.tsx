@@ -1,0 +1,3 @@
+export type WalletRouteParams = Record<never, never>;
+
+export const walletRoutes = <></>;

@@ -10,8 +10,6 @@ export const databases: DatabaseProvider = {
       name: fileName,
       failOnCreate: mustExist,
     });
-    // On iOS a plain fsync leaves a commit in the drive's cache.
-    await connection.execute('PRAGMA fullfsync = ON');
 
     return {
       async execute(sql, parameters) {

@@ -1,0 +1,41 @@
+import '../global.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../src/App';
+import { deviceControls } from './device/deviceControls';
+import { takeLaunchOptions } from './device/launchOptions';
+import { runStorageAction } from './device/storageActions';
+import { Panel } from './panel/Panel';
+import { PhoneSafeArea } from './PhoneSafeArea';
+import { createPreviewServices } from './standIns/createPreviewServices';
+
+async function launchApp(appElement: HTMLElement): Promise<void> {
+  const { storageAction, launchUrl = null } = takeLaunchOptions();
+  const services = createPreviewServices(launchUrl);
+  // A phone has its fonts before the first layout.
+  await Promise.all(Array.from(document.fonts, font => font.load()));
+  if (storageAction) {
+    await runStorageAction(storageAction, services);
+  }
+  createRoot(appElement).render(
+    <PhoneSafeArea>
+      <App services={services} />
+    </PhoneSafeArea>,
+  );
+}
+
+// The panel is absent when a browser test opens phone.html without the frame.
+const panelElement = window.parent.document.getElementById('panel');
+if (panelElement) {
+  createRoot(panelElement).render(<Panel />);
+}
+
+const appElement = document.getElementById('app');
+if (appElement) {
+  void launchApp(appElement)
+    .catch(console.error)
+    .then(() => {
+      window.device = deviceControls;
+    });
+}

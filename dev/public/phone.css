@@ -1,0 +1,69 @@
+html,
+body,
+#app {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+
+/* Unlike hidden, clip stops focus from scrolling the whole screen. */
+#app {
+  display: flex;
+  flex-direction: column;
+  position: relative;
+  overflow: clip;
+}
+
+@media (prefers-color-scheme: dark) {
+  html {
+    background: #0d0d0d;
+  }
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* Black over a light screen and white over a dark one. */
+.system-ui {
+  position: fixed;
+  z-index: 10000;
+  pointer-events: none;
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
+}
+
+.status-bar {
+  inset: 0 0 auto;
+  height: 47px;
+  mask:
+    url('/statusTime.svg') left 44px top 20px no-repeat,
+    url('/statusIcons.svg') right 32px top 20px no-repeat;
+}
+
+.home-indicator {
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
+}
+
+/* A phone with a home button. PhoneSafeArea.tsx uses the same height. */
+@media (max-height: 700px) {
+  .status-bar {
+    height: 20px;
+    mask-position:
+      center top 3px,
+      right 6px top 3px;
+  }
+
+  .home-indicator {
+    display: none;
+  }
+}

@@ -1,0 +1,3 @@
+import type { SampleRecordFactory } from './types';
+
+export const createSampleLoginRecords: SampleRecordFactory = async () => [];

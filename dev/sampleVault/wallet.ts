@@ -1,0 +1,3 @@
+import type { SampleRecordFactory } from './types';
+
+export const createSampleWalletRecords: SampleRecordFactory = async () => [];

@@ -30,6 +30,8 @@ module.exports = {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+      setupFiles: ['<rootDir>/test/setupLibraryMocks.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.js'],
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns,
     },

@@ -1,0 +1,26 @@
+import {
+  buildBundles,
+  startPreviewServer,
+} from '../../dev/server/startPreviewServer';
+
+async function getPreviewUrl(): Promise<string> {
+  const runningUrl = process.env.PREVIEW_URL;
+  if (!runningUrl) {
+    return startPreviewServer({ port: 0, watchesFiles: false });
+  }
+  await buildBundles(runningUrl);
+  return runningUrl;
+}
+
+/**
+ * Runs `task` against PREVIEW_URL, or else a new server. Then exits, which
+ * stops that server, with the code that `task` returns.
+ */
+export function runWithPreview(task: (previewUrl: string) => Promise<number>) {
+  getPreviewUrl()
+    .then(task)
+    .then(process.exit, (error: unknown) => {
+      console.error(error);
+      process.exit(1);
+    });
+}

@@ -7,7 +7,7 @@ import { Text } from './Text';
 interface FilterChipsProps<T> {
   options: readonly Option<T>[];
   value: T;
-  onChange(value: T): void;
+  onChange: (value: NoInfer<T>) => void;
 }
 
 export function FilterChips<T extends string>({

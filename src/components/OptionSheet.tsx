@@ -16,7 +16,7 @@ interface OptionSheetProps<T> {
   options: readonly Option<T>[];
   value: T;
   /** Called after `onClose`. */
-  onChange(value: T): void;
+  onChange: (value: NoInfer<T>) => void;
   onClose(): void;
 }
 

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { t } from '../../i18n';
-import { IconButton } from '../IconButton';
+import { RevealButton } from '../FieldButtons';
 import { FieldFrame, type FieldMessages } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 import { NEXT_KEY_PROPS } from './nextKeyProps';
@@ -55,11 +54,10 @@ export function TextField({
       />
       <View className="min-w-4 flex-row self-start p-0.5 pt-[3px]">
         {isSecret && (
-          <IconButton
-            variant="subtle"
-            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-            label={t(isRevealed ? 'field.hide' : 'field.show', { label })}
-            onPress={() => setIsRevealed(!isRevealed)}
+          <RevealButton
+            label={label}
+            isRevealed={isRevealed}
+            onChange={setIsRevealed}
           />
         )}
         {trailing}

@@ -1,5 +1,6 @@
-import { array, object, string } from 'yup';
+import { array, object, string, type ObjectShape } from 'yup';
 
+import { parseDateParts } from '../../core/dates/calendarDate';
 import { t } from '../../i18n';
 import { MAX_LINE_LENGTH, MAX_TEXT_LENGTH } from '../../models/limits';
 
@@ -16,6 +17,20 @@ export function createRequiredRule(message: string) {
   return lineRule.test('required', message, value => !!value?.trim());
 }
 
-export const customFieldsRule = array(
-  object({ label: lineRule, value: textRule }),
-);
+/** For a FormDateField, whose date is optional. */
+export const dateRule = object().test('date', (parts, { createError }) => {
+  const { status } = parseDateParts(parts);
+  return (
+    status === 'valid' ||
+    status === 'empty' ||
+    createError({ message: t(`date.${status}`) })
+  );
+});
+
+/** Adds the rules of the fields that every record type has. */
+export function createFormSchema(shape: ObjectShape) {
+  return object({
+    ...shape,
+    customFields: array(object({ label: lineRule, value: textRule })),
+  });
+}

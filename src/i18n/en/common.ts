@@ -39,6 +39,7 @@ export const common = {
     deleted: 'Deleted.',
     edited: 'Edited {{date}}',
     moreSection: 'More',
+    notes: 'Notes',
     missingTitle: 'This item is gone',
     missingBody: 'It is no longer in your vault.',
   },
@@ -63,7 +64,6 @@ export const common = {
     tooMany: 'An item can have up to {{limit}} fields.',
   },
   editor: {
-    saved: 'Saved.',
     invalid: 'Check the marked fields.',
     discardTitle: 'Discard your changes?',
     discardBody: 'What you entered here hasn’t been saved.',

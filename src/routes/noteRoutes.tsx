@@ -1,3 +1,14 @@
-export type NoteRouteParams = Record<never, never>;
+import { NoteScreen } from '../containers/Notes/NoteScreen';
+import { VaultStack } from './vaultStack';
 
-export const noteRoutes = <></>;
+export type NoteRouteParams = {
+  Note: { recordId: string } | undefined;
+};
+
+export const noteRoutes = (
+  <VaultStack.Screen
+    name="Note"
+    component={NoteScreen}
+    getId={({ params }) => params?.recordId}
+  />
+);

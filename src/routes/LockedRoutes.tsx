@@ -1,14 +1,73 @@
-import { AppMark } from '../components/AppMark';
-import { Screen } from '../components/Screen';
-import type { VaultStatus } from '../core/vault/types';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { useState } from 'react';
+
+import { FaultScreen } from '../containers/Lock/FaultScreen';
+import { LockScreen } from '../containers/Lock/LockScreen';
+import { CreatePasscodeScreen } from '../containers/Onboarding/CreatePasscodeScreen';
+import { WelcomeScreen } from '../containers/Onboarding/WelcomeScreen';
+import type { FaultResult, VaultStatus } from '../core/vault/types';
+import { useVaultAccess } from '../hooks/useVaultAccess';
 import { NavigationRoot } from './NavigationRoot';
 
-export function LockedRoutes(_: { vaultStatus: VaultStatus }) {
+type LockedRouteParams = {
+  Welcome: undefined;
+  CreatePasscode: undefined;
+  Lock: undefined;
+  Fault: undefined;
+};
+
+export type LockedScreenProps<Name extends keyof LockedRouteParams> =
+  NativeStackScreenProps<LockedRouteParams, Name>;
+
+const Stack = createNativeStackNavigator<LockedRouteParams>();
+
+/** Every screen that is shown while no vault is open. */
+export function LockedRoutes({ vaultStatus }: { vaultStatus: VaultStatus }) {
+  const { lock } = useVaultAccess();
+  // Some faults, such as a full disk, show only when a passcode is tried.
+  const [attemptFault, setAttemptFault] = useState<FaultResult | null>(null);
+  const state = attemptFault ?? vaultStatus;
+
+  async function refreshStatus() {
+    await lock();
+    setAttemptFault(null);
+  }
+
   return (
     <NavigationRoot>
-      <Screen>
-        <AppMark />
-      </Screen>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {state.status === 'needsSetup' && (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="CreatePasscode">
+              {({ navigation }) => (
+                <CreatePasscodeScreen
+                  onFault={setAttemptFault}
+                  onLeave={navigation.goBack}
+                />
+              )}
+            </Stack.Screen>
+          </>
+        )}
+        {state.status === 'locked' && (
+          <Stack.Screen name="Lock">
+            {() => (
+              <LockScreen
+                initialLockoutSeconds={state.lockoutSeconds}
+                onFault={setAttemptFault}
+              />
+            )}
+          </Stack.Screen>
+        )}
+        {state.status === 'fault' && (
+          <Stack.Screen name="Fault">
+            {() => <FaultScreen fault={state.fault} onRetry={refreshStatus} />}
+          </Stack.Screen>
+        )}
+      </Stack.Navigator>
     </NavigationRoot>
   );
 }

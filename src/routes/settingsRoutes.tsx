@@ -1,3 +1,15 @@
-export type SettingsRouteParams = Record<never, never>;
+import {
+  BiometricOfferScreen,
+  type BiometricOfferParams,
+} from '../containers/Onboarding/BiometricOfferScreen';
+import { VaultStack } from './vaultStack';
 
-export const settingsRoutes = <></>;
+export type SettingsRouteParams = {
+  BiometricOffer: BiometricOfferParams;
+};
+
+export const settingsRoutes = (
+  <>
+    <VaultStack.Screen name="BiometricOffer" component={BiometricOfferScreen} />
+  </>
+);

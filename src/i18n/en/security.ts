@@ -106,18 +106,20 @@ export const security = {
   settings: {
     securitySection: 'Security',
     phoneSection: 'On this phone',
+    continue: 'Continue',
     changePasscode: {
       title: 'Change passcode',
       verifyBody: 'Then you can choose a new one.',
       newTitle: 'Choose a new passcode',
+      newBody: 'Nobody can reset it, so pick one you’ll remember.',
       done: 'Passcode changed.',
     },
     autoLock: {
       title: 'Auto-lock',
       sheetTitle: 'Lock after leaving Clasp',
-      0: 'Immediately',
-      60: '1 minute',
-      300: '5 minutes',
+      after0: 'Immediately',
+      after60: '1 minute',
+      after300: '5 minutes',
     },
     theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
     decoy: {
@@ -139,33 +141,30 @@ export const security = {
         title: 'Wrong guesses still count',
         body: 'After five, even with the decoy opened in between, your real passcode is refused for a while with no countdown. Face or fingerprint unlock still works.',
       },
+    },
+    setDecoyPasscode: {
+      title: 'Set decoy passcode',
+      confirmTitle: 'Set a new decoy?',
+      confirmBody:
+        'If a decoy vault already exists, it will be erased with everything in it. This vault stays as it is.',
+      verifyBody: 'Then you can choose the decoy passcode.',
       newTitle: 'Choose a decoy passcode',
       newBody: 'Six digits, different from your own.',
-      set: {
-        action: 'Set decoy passcode',
-        confirmTitle: 'Set a new decoy?',
-        confirmBody:
-          'If a decoy vault already exists, it will be erased with everything in it. This vault stays as it is.',
-        confirm: 'Continue',
-        verifyBody: 'Then you can choose the decoy passcode.',
-        done: 'Decoy passcode set.',
-      },
-      clear: {
-        action: 'Clear decoy passcode',
-        confirmTitle: 'Clear the decoy?',
-        confirmBody:
-          'If a decoy vault exists, it will be erased with everything in it. This vault stays as it is.',
-        confirm: 'Continue',
-        verifyBody: 'The last digit erases any decoy vault.',
-        done: 'Decoy passcode cleared.',
-      },
+      done: 'Decoy passcode set.',
+    },
+    clearDecoyPasscode: {
+      title: 'Clear decoy passcode',
+      confirmTitle: 'Clear the decoy?',
+      confirmBody:
+        'If a decoy vault exists, it will be erased with everything in it. This vault stays as it is.',
+      verifyBody: 'The last digit erases any decoy vault.',
+      done: 'Decoy passcode cleared.',
     },
     wipe: {
       title: 'Wipe this vault',
       confirmTitle: 'Wipe this vault?',
       confirmBody:
         'Every card, login, document, file and note in it will be erased from this phone. This can’t be undone.',
-      confirm: 'Continue',
       verifyBody: 'The last digit erases this vault for good.',
     },
   },

@@ -1,0 +1,32 @@
+import { getBiometricPresentation } from '../../components/biometricPresentation';
+import { ToggleRow } from '../../components/ToggleRow';
+import {
+  useBiometricKind,
+  useSetBiometricsEnabled,
+} from '../../hooks/useBiometrics';
+import { useDeviceSettings } from '../../hooks/useDeviceSettings';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
+
+export function BiometricsRow() {
+  const { biometricsEnabled } = useDeviceSettings().deviceSettings;
+  const kind = useBiometricKind();
+  const setBiometricsEnabled = useSetBiometricsEnabled();
+  const { runExclusively } = useExclusiveAction();
+  const { showError } = useToast();
+  const { name, icon } = getBiometricPresentation(kind);
+
+  return (
+    <ToggleRow
+      icon={icon}
+      title={t('biometrics.unlock', { name })}
+      subtitle={kind === null ? t('biometrics.notEnrolled') : undefined}
+      disabled={!kind && !biometricsEnabled}
+      isOn={biometricsEnabled}
+      onChange={isOn =>
+        void runExclusively(() => setBiometricsEnabled(isOn).catch(showError))
+      }
+    />
+  );
+}

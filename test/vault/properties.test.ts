@@ -154,6 +154,7 @@ test("nothing in the decoy changes main's data, and its passcode opens it after 
 
       expect(readMainData()).toEqual(expectedData);
       expect(device.erasedVaultIds).not.toContain('main');
+      // The launch restarts a lock from before a reboot.
       await device.manager.getStatus();
       device.services.clock.advance(HOUR_MS);
       const { status } = await device.manager.getStatus();

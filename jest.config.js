@@ -16,6 +16,11 @@ const transformIgnorePatterns = [
   `node_modules/(?!(${esModulePackages.join('|')})/)`,
 ];
 
+// Metro implements `import()` itself. Jest needs it compiled to `require`.
+const transform = {
+  '\\.(m?js|tsx?)$': ['babel-jest', { plugins: ['dynamic-import-node'] }],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -23,7 +28,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
-      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      transform,
       transformIgnorePatterns,
     },
     {
@@ -32,7 +37,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
       setupFiles: ['<rootDir>/test/setupLibraryMocks.js'],
       setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.js'],
-      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      transform,
       transformIgnorePatterns,
     },
   ],

@@ -55,9 +55,24 @@ export async function renderUnlockedApp(options: AppOptions = {}) {
   return services;
 }
 
+/** Replaces the element tree in `error`, which is too long to read. */
+function summarizeQueryError(error: Error, role: string): Error {
+  const labels = screen
+    .queryAllByRole(role)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+  const [summary] = error.message.split('\n');
+  return new Error(
+    `${summary}\nLabels with role ${role}: ${labels.join(' | ')}`,
+  );
+}
+
 /** Waits until the element is present and enabled, then presses it. */
 export async function press(role: string, name: string | RegExp) {
-  const element = await screen.findByRole(role, { name, disabled: false });
+  const element = await screen.findByRole(
+    role,
+    { name, disabled: false },
+    { onTimeout: error => summarizeQueryError(error, role) },
+  );
   await act(async () => fireEvent.press(element));
 }
 

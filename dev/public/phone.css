@@ -59,7 +59,7 @@ textarea:focus {
   .status-bar {
     height: 20px;
     mask-position:
-      center top 3px,
+      50% 3px,
       right 6px top 3px;
   }
 

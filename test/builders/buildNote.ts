@@ -1,0 +1,14 @@
+import type { Note } from '../../src/models/note';
+import { buildRecordBase } from './buildRecordBase';
+
+export function buildNote(fields: Partial<Note> = {}): Note {
+  return {
+    ...buildRecordBase(),
+    type: 'note',
+    title: 'Bike',
+    mode: 'plain',
+    body: 'The frame number is under the crank.',
+    items: [],
+    ...fields,
+  };
+}

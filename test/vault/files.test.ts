@@ -13,7 +13,7 @@ import {
 } from '../../src/core/files/chunkedStream';
 import { VaultHarness } from './vaultHarness';
 
-/** Three chunks, so a write is three appends and a sync. */
+/** Three chunks, which take seven appends and a sync to write. */
 const CONTENT = randomBytes(2 * CHUNK_LENGTH + 100);
 
 let device, session, files;
@@ -136,49 +136,52 @@ describe('a stored file is rejected', () => {
   });
 });
 
-describe.each([1, 2, 3, 4])('at write %d of a file', writeNumber => {
-  function runAtWrite(action) {
-    const { faults } = device.services;
-    faults.reset();
-    faults.onWrite = current => current === writeNumber && action();
-  }
+describe.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  'at write %d of a file',
+  writeNumber => {
+    function runAtWrite(action) {
+      const { faults } = device.services;
+      faults.reset();
+      faults.onWrite = current => current === writeNumber && action();
+    }
 
-  async function expectNoFile(write, expectedError) {
-    await expect(write).rejects.toThrow(expectedError);
-    expect(device.readFiles('main/files')).toEqual({});
-  }
+    async function expectNoFile(write, expectedError) {
+      await expect(write).rejects.toThrow(expectedError);
+      expect(device.readFiles('main/files')).toEqual({});
+    }
 
-  test('a lock leaves no file', async () => {
-    runAtWrite(() => session.close());
-    await expectNoFile(files.writeBytes(CONTENT), CancelledError);
-  });
+    test('a lock leaves no file', async () => {
+      runAtWrite(() => session.close());
+      await expectNoFile(files.writeBytes(CONTENT), CancelledError);
+    });
 
-  test('a cancellation leaves no file', async () => {
-    const controller = new AbortController();
-    runAtWrite(() => controller.abort());
-    await expectNoFile(
-      files.writeFile(createMemoryReader(CONTENT), {
-        signal: controller.signal,
-      }),
-      CancelledError,
-    );
-  });
+    test('a cancellation leaves no file', async () => {
+      const controller = new AbortController();
+      runAtWrite(() => controller.abort());
+      await expectNoFile(
+        files.writeFile(createMemoryReader(CONTENT), {
+          signal: controller.signal,
+        }),
+        CancelledError,
+      );
+    });
 
-  test('a failure on a full disk leaves no file', async () => {
-    runAtWrite(() => (device.services.faults.isDiskFull = true));
-    device.services.faults.failWrite(writeNumber);
-    await expectNoFile(files.writeBytes(CONTENT), StorageFullError);
-  });
+    test('a failure on a full disk leaves no file', async () => {
+      runAtWrite(() => (device.services.faults.isDiskFull = true));
+      device.services.faults.failWrite(writeNumber);
+      await expectNoFile(files.writeBytes(CONTENT), StorageFullError);
+    });
 
-  test('a crash leaves only what the orphan clean-up removes', async () => {
-    device.services.faults.crashAtWrite(writeNumber);
-    await expect(files.writeBytes(CONTENT)).rejects.toThrow('injected');
-    device.restart();
-    const reopened = (await device.unlock()).files;
-    await reopened.deleteFiles(await reopened.listFileIds());
-    expect(device.readFiles('main/files')).toEqual({});
-  });
-});
+    test('a crash leaves only what the orphan clean-up removes', async () => {
+      device.services.faults.crashAtWrite(writeNumber);
+      await expect(files.writeBytes(CONTENT)).rejects.toThrow('injected');
+      device.restart();
+      const reopened = (await device.unlock()).files;
+      await reopened.deleteFiles(await reopened.listFileIds());
+      expect(device.readFiles('main/files')).toEqual({});
+    });
+  },
+);
 
 test('a lock stops a read before its next chunk', async () => {
   const fileId = await files.writeBytes(CONTENT);

@@ -37,6 +37,7 @@ import type {
 import { isMainDataKey } from './vaultStorage';
 
 const SUCCESS = { status: 'success' } as const;
+const UNAVAILABLE = { status: 'unavailable' } as const;
 
 function assertPasscodeFormat(passcode: string) {
   if (!/^\d{6}$/.test(passcode)) {
@@ -71,11 +72,11 @@ export function createVaultManager(
     return ignoreFailure(openVault?.session.close());
   }
 
-  function getDataKey(session: VaultSession) {
+  function requireOpenVault(session: VaultSession) {
     if (openVault?.session !== session || session.signal.aborted) {
       throw new CancelledError('session is closed');
     }
-    return openVault.dataKey;
+    return openVault;
   }
 
   /** Runs `action` if `passcode` is the passcode of the session's vault. */
@@ -85,7 +86,7 @@ export function createVaultManager(
     action: (context: SlotContext, match: PasscodeMatch) => Promise<T>,
   ) {
     return enqueue(() => {
-      getDataKey(session);
+      requireOpenVault(session);
       const operation = withContext(async context => {
         const match = await attemptPasscode(context, passcode, [
           session.vaultId,
@@ -130,29 +131,33 @@ export function createVaultManager(
       : match;
   }
 
+  async function unlockWithKey(context: SlotContext, key: Uint8Array) {
+    // A session that is finishing a write would make the database busy.
+    await closeSession();
+    if (!(await isMainDataKey(services, key))) {
+      return UNAVAILABLE;
+    }
+    // On a full disk, this is the only way in to delete something.
+    await ignoreFailure(resetBackoffs(context));
+    return startSession('main', Uint8Array.from(key));
+  }
+
   async function unlockWithBiometrics(
     context: SlotContext,
     prompt: BiometricPrompt,
   ) {
-    const unavailable = { status: 'unavailable' } as const;
     if (context.header.setupVaultId) {
-      return unavailable;
+      return UNAVAILABLE;
     }
     if (getVisibleLockoutSeconds(context) > 0) {
       return createRejection(context);
     }
     const result = await keyStore
       .readBiometricKey(prompt)
-      .catch(() => unavailable);
-    if (result.status !== 'success') {
-      return result;
-    }
-    if (!(await isMainDataKey(services, result.key))) {
-      return unavailable;
-    }
-    // On a full disk, this is the only way in to delete something.
-    await ignoreFailure(resetBackoffs(context));
-    return startSession('main', result.key);
+      .catch(() => UNAVAILABLE);
+    return result.status === 'success'
+      ? zeroKeyAfter(result.key, unlockWithKey(context, result.key))
+      : result;
   }
 
   async function setUp(context: SlotContext, passcode: string) {
@@ -221,7 +226,7 @@ export function createVaultManager(
     setBiometricKeyStored: (session, isStored) =>
       enqueue(async () => {
         // A copy, because a lock during the write zeroes the session's key.
-        const dataKey = getDataKey(session).slice();
+        const dataKey = requireOpenVault(session).dataKey.slice();
         try {
           if (session.vaultId === 'main') {
             await (isStored

@@ -1,5 +1,11 @@
 import type { FileSystem } from '../fileSystem';
 
+/**
+ * Bytes cross to native code in slices, because the garbage collector frees
+ * small base64 strings much sooner than large ones.
+ */
+const SLICE_LENGTH = 384 * 1024;
+
 /** The part of @dr.pogodin/react-native-fs that the app uses. */
 export interface Base64FileLibrary {
   exists(path: string): Promise<boolean>;
@@ -70,22 +76,30 @@ export function createFileSystem({
     // A length of 0 reads the whole file, and Android rejects a read at the
     // end of the file, so the length is clamped to what is there.
     const { size } = await library.stat(path);
-    const length = Math.min(byteCount, size - offset);
-    if (length <= 0) {
-      return new Uint8Array(0);
-    }
-    const bytes = base64.toByteArray(
-      await library.read(path, length, offset, 'base64'),
+    const bytes = new Uint8Array(
+      Math.max(0, Math.min(byteCount, size - offset)),
     );
-    if (bytes.length !== length) {
-      throw new Error(`read returned ${bytes.length} of ${length} bytes`);
+    for (let start = 0; start < bytes.length; start += SLICE_LENGTH) {
+      const length = Math.min(SLICE_LENGTH, bytes.length - start);
+      const slice = base64.toByteArray(
+        await library.read(path, length, offset + start, 'base64'),
+      );
+      if (slice.length !== length) {
+        throw new Error(`read returned ${slice.length} of ${length} bytes`);
+      }
+      bytes.set(slice, start);
     }
     return bytes;
   }
 
   async function appendBytes(path: string, bytes: Uint8Array) {
     const expectedSize = ((await getFileSize(path)) ?? 0) + bytes.length;
-    await library.appendFile(path, base64.fromByteArray(bytes), 'base64');
+    let start = 0;
+    do {
+      const slice = bytes.subarray(start, start + SLICE_LENGTH);
+      await library.appendFile(path, base64.fromByteArray(slice), 'base64');
+      start += SLICE_LENGTH;
+    } while (start < bytes.length);
     // On iOS, appendFile can report success without writing.
     const { size } = await library.stat(path);
     if (size !== expectedSize) {

@@ -35,9 +35,9 @@ function Illustration({
           size,
           {
             transform: [
-              { translateY: -height / 7 },
+              { translateY: -height / 6 },
               { rotate: '-9deg' },
-              { scale: 0.94 },
+              { scale: 0.88 },
             ],
           },
         ]}

@@ -30,6 +30,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multi-line input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* Black over a light screen and white over a dark one. */
 .system-ui {
   position: fixed;

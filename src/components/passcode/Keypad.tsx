@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { t } from '../../i18n';
-import { Icon, type IconName } from '../Icon';
+import { FONTS } from '../../styles/typography';
+import { Icon } from '../Icon';
 import { SpringPressable } from '../SpringPressable';
 import { Text } from '../Text';
 
@@ -18,7 +19,7 @@ const KEY_CLASS_NAME =
   'items-center justify-center rounded-full active:bg-border';
 
 export interface AccessoryKey {
-  icon: IconName;
+  icon: ReactNode;
   label: string;
   onPress(): void;
 }
@@ -89,7 +90,12 @@ export function Keypad({
         isDisabled={isDisabled}
         onPress={() => onDigit(digit)}
       >
-        <Text variant="title" maxFontSizeMultiplier={1.2} selectable={false}>
+        <Text
+          variant="title"
+          maxFontSizeMultiplier={1.2}
+          selectable={false}
+          style={{ fontFamily: FONTS.semiBold }}
+        >
           {digit}
         </Text>
       </Key>
@@ -112,7 +118,7 @@ export function Keypad({
             onPress={() => accessoryKey.onPress()}
             className={clsx(KEY_CLASS_NAME, sizeClassName)}
           >
-            <Icon name={accessoryKey.icon} size={32} color="accentText" />
+            {accessoryKey.icon}
           </SpringPressable>
         ) : (
           <View className={sizeClassName} />

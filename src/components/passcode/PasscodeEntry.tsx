@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -92,7 +92,7 @@ function Prompt({ input, title, body, hint, isBusy }: PromptProps) {
 }
 
 interface PasscodeEntryProps extends PromptProps {
-  /** Shown above the title where there is room. */
+  /** Shown above the title. */
   illustration?: ReactNode;
   /** Above 0, a countdown replaces the prompt and the keypad is disabled. */
   lockoutSeconds?: number;
@@ -114,6 +114,13 @@ export function PasscodeEntry({
   const isCompact = useIsCompact();
   const isLockedOut = lockoutSeconds > 0;
 
+  // The error that started a countdown must not reappear when it ends.
+  useEffect(() => {
+    if (isLockedOut && input.errorMessage !== null) {
+      input.reset();
+    }
+  }, [isLockedOut, input]);
+
   return (
     <View className="flex-1" style={{ paddingBottom: bottom }}>
       <ScrollView
@@ -121,7 +128,7 @@ export function PasscodeEntry({
         alwaysBounceVertical={false}
         contentContainerClassName="grow items-center justify-center gap-5 px-4"
       >
-        {!isCompact && illustration}
+        {illustration}
         <View className="min-h-32 max-w-full">
           {isLockedOut ? (
             <Countdown seconds={lockoutSeconds} />

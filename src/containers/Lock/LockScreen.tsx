@@ -1,8 +1,11 @@
 import { useState } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppMark } from '../../components/AppMark';
-import { getBiometricPresentation } from '../../components/biometricPresentation';
+import {
+  BiometricIcon,
+  describeBiometric,
+} from '../../components/BiometricIcon';
 import { getRefusalMessage } from '../../components/passcode/getRefusalMessage';
 import { PasscodeEntry } from '../../components/passcode/PasscodeEntry';
 import { usePasscodeInput } from '../../components/passcode/usePasscodeInput';
@@ -13,11 +16,26 @@ import type { BiometricFailure } from '../../device/keyStore';
 import { useBiometricKind } from '../../hooks/useBiometrics';
 import { useDeviceSettings } from '../../hooks/useDeviceSettings';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLockout } from '../../hooks/useLockout';
 import { useVaultAccess } from '../../hooks/useVaultAccess';
 import { t } from '../../i18n';
 import { getBiometricOfferRoutes } from '../Onboarding/BiometricOfferScreen';
 import { ForgotPasscodeSheet } from './ForgotPasscodeSheet';
+
+/** On a short screen, large text takes the mark's space. */
+function LockMark() {
+  const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
+  if (isCompact && fontScale > 1) {
+    return null;
+  }
+  return (
+    <View className={isCompact ? 'pt-4' : 'pt-10'}>
+      <AppMark size={isCompact ? 48 : 64} />
+    </View>
+  );
+}
 
 interface LockScreenProps {
   initialLockoutSeconds: number;
@@ -36,7 +54,7 @@ export function LockScreen({
   const [biometricFailure, setBiometricFailure] = useState<BiometricFailure>();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const input = usePasscodeInput(unlockWithPasscode);
-  const { name, icon } = getBiometricPresentation(biometricKind);
+  const { name } = describeBiometric(biometricKind);
 
   function handleFailure(failure: PasscodeFailure) {
     if (failure.status === 'fault') {
@@ -76,24 +94,25 @@ export function LockScreen({
     }
   }
 
-  const biometricKey = {
-    icon,
-    label: t('biometrics.unlock', { name }),
-    onPress: () => void runExclusively(unlockWithBiometrics),
-  };
+  const biometricKey =
+    biometricsEnabled && biometricKind
+      ? {
+          icon: <BiometricIcon kind={biometricKind} size={32} />,
+          label: t('biometrics.unlock', { name }),
+          onPress: () => void runExclusively(unlockWithBiometrics),
+        }
+      : undefined;
 
   return (
     <Screen>
       <PasscodeEntry
         input={input}
-        illustration={<AppMark />}
+        illustration={<LockMark />}
         title={t('lock.title')}
         hint={biometricFailure && t(`biometrics.${biometricFailure}`, { name })}
         isBusy={isBusy}
         lockoutSeconds={lockoutSeconds}
-        accessoryKey={
-          biometricsEnabled && biometricKind ? biometricKey : undefined
-        }
+        accessoryKey={biometricKey}
       >
         <Pressable
           role="button"

@@ -1,4 +1,9 @@
-import { getBiometricPresentation } from '../../components/biometricPresentation';
+import { View } from 'react-native';
+
+import {
+  BiometricIcon,
+  describeBiometric,
+} from '../../components/BiometricIcon';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { MessageView } from '../../components/MessageView';
@@ -30,7 +35,7 @@ export function BiometricOfferScreen({
   route,
 }: VaultScreenProps<'BiometricOffer'>) {
   const { kind, reason } = route.params;
-  const { name, icon } = getBiometricPresentation(kind);
+  const { name, icon } = describeBiometric(kind);
   const setBiometricsEnabled = useSetBiometricsEnabled();
   const { runExclusively } = useExclusiveAction();
   const { showError } = useToast();
@@ -56,6 +61,11 @@ export function BiometricOfferScreen({
     <Screen>
       <MessageView
         icon={icon}
+        illustration={
+          <View className="size-28 items-center justify-center rounded-full bg-accentBackground">
+            <BiometricIcon kind={kind} size={56} />
+          </View>
+        }
         title={t(`biometrics.${reason}.title`, { name })}
         body={t(`biometrics.${reason}.body`)}
       />

@@ -10,7 +10,7 @@ import { getPaletteIndex, type Palette } from '../../styles/palettes';
 
 const WIDTH = 288;
 const HEIGHT = 304;
-const COMPACT_SCALE = 0.55;
+const COMPACT_SCALE = 0.5;
 
 const CARD_POSITIONS = {
   cobalt: { top: 0, scale: 0.86, rotate: '-7deg' },

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -16,7 +17,12 @@ export function WelcomeScreen({ navigation }: LockedScreenProps<'Welcome'>) {
   return (
     <Screen>
       <ScrollContent hasFooter>
-        <View className="grow justify-center gap-4 px-2">
+        <View
+          className={clsx(
+            'grow justify-center',
+            isCompact ? 'gap-3' : 'gap-5 px-2',
+          )}
+        >
           <WelcomeCards />
           <Text
             role="heading"

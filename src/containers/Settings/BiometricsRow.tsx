@@ -1,4 +1,4 @@
-import { getBiometricPresentation } from '../../components/biometricPresentation';
+import { describeBiometric } from '../../components/BiometricIcon';
 import { ToggleRow } from '../../components/ToggleRow';
 import {
   useBiometricKind,
@@ -15,7 +15,7 @@ export function BiometricsRow() {
   const setBiometricsEnabled = useSetBiometricsEnabled();
   const { runExclusively } = useExclusiveAction();
   const { showError } = useToast();
-  const { name, icon } = getBiometricPresentation(kind);
+  const { name, icon } = describeBiometric(kind);
 
   return (
     <ToggleRow

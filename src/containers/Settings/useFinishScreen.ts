@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useToast } from '../../hooks/useToast';
 
-/** Returns the function that reports a success and leaves the screen. */
+/** Returns the function that reports a success and returns to Settings. */
 export function useFinishScreen() {
   const navigation = useNavigation();
   const { showToast } = useToast();
@@ -11,7 +11,7 @@ export function useFinishScreen() {
     showToast(message);
     // The user may have gone back during the key derivation.
     if (navigation.isFocused()) {
-      navigation.goBack();
+      navigation.dispatch(StackActions.popToTop());
     }
   };
 }

@@ -64,7 +64,7 @@ export const security = {
     title: 'Enter your passcode',
     forgot: 'Forgot passcode?',
     forgotBody:
-      'Nobody can reset it, because it never leaves this phone. Here is what you can do.',
+      'Nobody can reset it, because only you know it. Here is what you can do.',
     keepTrying: {
       title: 'Keep trying',
       body: 'Wrong guesses make you wait, but they never erase anything.',
@@ -124,7 +124,7 @@ export const security = {
     theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
     decoy: {
       title: 'Decoy passcode',
-      headline: 'A second vault, for when you can’t say no',
+      headline: 'A second vault,\nfor when you can’t say no',
       separate: {
         title: 'Its own passcode',
         body: 'Type it on the lock screen and a separate vault opens. It starts empty, so add a few believable things.',

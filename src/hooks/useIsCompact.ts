@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_HEIGHT = 700;
+const MIN_REGULAR_HEIGHT = 760;
 
 /** Whether the window is short for its text size, and decoration must shrink. */
 export function useIsCompact(): boolean {

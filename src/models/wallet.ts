@@ -72,3 +72,20 @@ export type PaymentCard = InferType<typeof paymentCardSchema>;
 export type BankAccount = InferType<typeof bankAccountSchema>;
 export type LoyaltyCard = InferType<typeof loyaltyCardSchema>;
 export type Licence = InferType<typeof licenceSchema>;
+
+export const WALLET_TYPES = [
+  'paymentCard',
+  'bankAccount',
+  'loyaltyCard',
+  'licence',
+] as const;
+
+export type WalletType = (typeof WALLET_TYPES)[number];
+export type WalletRecord = PaymentCard | BankAccount | LoyaltyCard | Licence;
+
+type WithoutIdentity<T> = T extends unknown
+  ? Omit<T, 'id' | 'vaultId' | 'createdAt' | 'updatedAt'>
+  : never;
+
+/** What a card shows: a stored record, or an editor's unsaved values. */
+export type WalletCard = WithoutIdentity<WalletRecord>;

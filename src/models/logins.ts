@@ -8,13 +8,14 @@ import {
 } from './recordBase';
 
 export const TOTP_ALGORITHMS = ['SHA1', 'SHA256', 'SHA512'] as const;
+export const TOTP_DIGIT_COUNTS: readonly number[] = [6, 7, 8];
 
 const totpSchema = object({
   /** Upper-case base32 without padding. */
   secret: lineSchema.matches(/^[A-Z2-7]+$/),
   issuer: lineSchema,
   account: lineSchema,
-  digits: number().integer().min(6).max(8).defined(),
+  digits: number().oneOf(TOTP_DIGIT_COUNTS).defined(),
   period: number().integer().min(1).defined(),
   algorithm: createEnumSchema(TOTP_ALGORITHMS),
 });
@@ -42,3 +43,7 @@ export const apiCredentialSchema = recordBaseSchema.shape({
 export type Totp = InferType<typeof totpSchema>;
 export type Login = InferType<typeof loginSchema>;
 export type ApiCredential = InferType<typeof apiCredentialSchema>;
+
+/** The record types of the Logins tab. */
+export const LOGIN_RECORD_TYPES = ['login', 'apiCredential'] as const;
+export type LoginRecord = Login | ApiCredential;

@@ -50,7 +50,7 @@ const SECRET_CAPTION = /^(?:secret|(?:secret |setup )?key)\s*(?::|=(?=\w))/i;
 /** Another URI scheme, a web or mail address, or JSON. */
 const OTHER_CONTENT = /^[a-z][a-z\d+.-]*:|\w\.[a-z]{2,}(?:[/?]|$)|^[{[]/i;
 /** The code that a service asks for, which can also be valid base32. */
-const ONE_TIME_CODE = /^\d{3,4}[\s-]?\d{3,4}$/;
+const ONE_TIME_CODE = /^\d{6,8}$/;
 
 /** Returns undefined unless `text` is a whole number above 0. */
 export function parsePositiveInteger(text: string): number | undefined {
@@ -75,7 +75,7 @@ function parseBareSecret(text: string): TotpParseResult {
   if (
     !secret ||
     secret.length < MIN_SECRET_LENGTH ||
-    ONE_TIME_CODE.test(text)
+    ONE_TIME_CODE.test(secret)
   ) {
     return createFailure('invalidSecret');
   }

@@ -53,3 +53,4 @@ export const medicalCardSchema = recordBaseSchema.shape({
 
 export type IdentityDocument = InferType<typeof identityDocumentSchema>;
 export type MedicalCard = InferType<typeof medicalCardSchema>;
+export type EmergencyContact = MedicalCard['contacts'][number];

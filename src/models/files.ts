@@ -29,3 +29,4 @@ export const vaultFileSchema = recordBaseSchema.shape({
 
 export type VaultDirectory = InferType<typeof vaultDirectorySchema>;
 export type VaultFile = InferType<typeof vaultFileSchema>;
+export type DirectoryItem = VaultDirectory | VaultFile;

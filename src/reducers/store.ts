@@ -9,6 +9,7 @@ import {
 import type { VaultSession } from '../core/vault/types';
 import type { Services } from '../device/services';
 import { draftsSlice } from './draftsSlice';
+import { importsSlice } from './importsSlice';
 import { recordsSlice } from './recordsSlice';
 import { settingsSlice } from './settingsSlice';
 
@@ -17,7 +18,12 @@ export interface ThunkContext {
   session: VaultSession;
 }
 
-const sliceReducer = combineSlices(recordsSlice, draftsSlice, settingsSlice);
+const sliceReducer = combineSlices(
+  recordsSlice,
+  draftsSlice,
+  settingsSlice,
+  importsSlice,
+);
 
 export type VaultState = ReturnType<typeof sliceReducer>;
 export type VaultThunk<Result = void> = ThunkAction<

@@ -1,0 +1,93 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { MissingRecordScreen } from '../../components/record/DetailScreen';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { countItems, getContents } from '../../core/directories/directoryTree';
+import { useRecord } from '../../hooks/useRecord';
+import { useVaultSelector } from '../../hooks/useVaultStore';
+import { t } from '../../i18n';
+import { selectDirectoryTree } from '../../reducers/directorySelectors';
+import type { VaultScreenProps } from '../../routes/vaultStack';
+import { Breadcrumb } from './Breadcrumb';
+import { createContentRows } from './contentRows';
+import { ImportPanel } from './ImportPanel';
+import { RowList } from './RowList';
+import { useAddMenu } from './useAddMenu';
+import { useItemMenu } from './useItemMenu';
+
+export function DirectoryScreen({
+  route,
+  navigation,
+}: VaultScreenProps<'Directory'>) {
+  const { directoryId } = route.params;
+  const { bottom } = useSafeAreaInsets();
+  const tree = useVaultSelector(selectDirectoryTree);
+  const directory = useRecord(['directory'], directoryId ?? '');
+  const name = directory?.name ?? t('files.root');
+  const addLabel = t('files.addMenu', { name });
+  const { addMenu, openAddMenu } = useAddMenu({ title: addLabel, directoryId });
+  const { itemMenu, openItemMenu } = useItemMenu(item => {
+    if (item.id === directoryId) {
+      navigation.goBack();
+    }
+  });
+
+  // A screen lower in the stack can outlive its directory.
+  const isDeleted = !!directoryId && !tree.directoriesById.has(directoryId);
+  if (isDeleted && (!directory || !navigation.isFocused())) {
+    return <MissingRecordScreen />;
+  }
+  const contents = getContents(tree, directoryId);
+
+  return (
+    <Screen>
+      <ScreenHeader title={name} onLeave={navigation.goBack}>
+        {directory && (
+          <IconButton
+            icon="dots-horizontal"
+            label={t('actions.more')}
+            onPress={() => openItemMenu(directory)}
+          />
+        )}
+        <View className="pl-1 pr-2.5">
+          <IconButton
+            variant="accent"
+            icon="plus"
+            label={addLabel}
+            onPress={openAddMenu}
+          />
+        </View>
+      </ScreenHeader>
+      {directory && (
+        <Breadcrumb
+          directory={directory}
+          onOpen={id => navigation.popTo('Directory', { directoryId: id })}
+        />
+      )}
+      <View className="flex-1" style={{ paddingBottom: bottom }}>
+        {countItems(contents) === 0 ? (
+          <EmptyState
+            icon="file-plus-outline"
+            shape="page"
+            paletteName="cobalt"
+            title={t('files.emptyTitle')}
+            body={t('files.emptyBody')}
+            addLabel={t('files.add')}
+            onAdd={openAddMenu}
+          />
+        ) : (
+          <RowList
+            rows={createContentRows(contents, { onOpenMenu: openItemMenu })}
+          />
+        )}
+        <ImportPanel />
+      </View>
+      {addMenu}
+      {itemMenu}
+    </Screen>
+  );
+}

@@ -24,7 +24,10 @@ function drawPage(title: string, pageNumber: number): string {
 
 /** Returns a valid A4 PDF. `title` is ASCII without parentheses. */
 export function createPdf(title: string, pageCount = 1): Uint8Array {
-  const pageNumbers = Array.from({ length: pageCount }, (_, index) => index + 1);
+  const pageNumbers = Array.from(
+    { length: pageCount },
+    (_, index) => index + 1,
+  );
   const getObjectNumber = (pageNumber: number) =>
     FIRST_PAGE_OBJECT_NUMBER + (pageNumber - 1) * 2;
   const pageReferences = pageNumbers.map(

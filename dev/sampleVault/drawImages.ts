@@ -35,6 +35,8 @@ export function drawIdentityPage(title: string, lines: string[]): Uint8Array {
   context.fillText(`${title} · SPECIMEN`, 60, 80);
   context.font = '46px sans-serif';
   context.fillStyle = '#24292e';
-  lines.forEach((line, index) => context.fillText(line, 420, 240 + index * 100));
+  lines.forEach((line, index) =>
+    context.fillText(line, 420, 240 + index * 100),
+  );
   return encodeJpeg(context.canvas);
 }

@@ -54,7 +54,10 @@ export const scenes: Scene[] = [
         'Name of the document',
         'Свидетельство о регистрации по месту пребывания',
       );
-      await phone.fillField('Holder name', '山田 太郎 Wolfeschlegelsteinhausen');
+      await phone.fillField(
+        'Holder name',
+        '山田 太郎 Wolfeschlegelsteinhausen',
+      );
       await phone.fillField('Document number', '');
       await capture('editor-error');
       await phone.fillField('Document number', 'МЮ-1234567890-1234567890-4821');

@@ -38,7 +38,10 @@ export const scenes: Scene[] = [
       await openHomeDirectory(phone);
       await phone.pressButton('Add to Home');
       await phone.pressButton('New folder');
-      await phone.fillField('Name', 'Договоры и квитанции за последние десять лет');
+      await phone.fillField(
+        'Name',
+        'Договоры и квитанции за последние десять лет',
+      );
       await phone.press('radio', 'Scales');
       await capture('directory-editor');
       await phone.pressButton('Save');
@@ -57,7 +60,10 @@ export const scenes: Scene[] = [
       await phone.openTab('Documents');
       await importFiles(phone, [
         PROTECTED_PDF,
-        { name: '契約書の写し（途中で切れたもの）.pdf', bytes: Buffer.from('%PDF-1.4') },
+        {
+          name: '契約書の写し（途中で切れたもの）.pdf',
+          bytes: Buffer.from('%PDF-1.4'),
+        },
         { name: 'Budget.xlsx', bytes: Buffer.from('PK\x03\x04') },
         { name: 'Empty.pdf', bytes: new Uint8Array() },
       ]);

@@ -1,7 +1,4 @@
-import {
-  canMoveItem,
-  getDescendants,
-} from '../core/directories/directoryTree';
+import { canMoveItem, getDescendants } from '../core/directories/directoryTree';
 import type { DirectoryItem } from '../models/files';
 import { selectDirectoryTree } from './directorySelectors';
 import { selectRecord } from './recordSelectors';

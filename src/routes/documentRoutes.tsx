@@ -41,11 +41,17 @@ export const documentRoutes = (
       getId={({ params }) => params.recordId}
     />
     <VaultStack.Group screenOptions={SLIDE_UP}>
-      <VaultStack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
+      <VaultStack.Screen
+        name="DocumentEditor"
+        component={DocumentEditorScreen}
+      />
       <VaultStack.Screen name="DocumentImage" component={DocumentImageScreen} />
       <VaultStack.Screen name="MedicalCard" component={MedicalCardScreen} />
       <VaultStack.Screen name="MedicalEditor" component={MedicalEditorScreen} />
-      <VaultStack.Screen name="DirectoryEditor" component={DirectoryEditorScreen} />
+      <VaultStack.Screen
+        name="DirectoryEditor"
+        component={DirectoryEditorScreen}
+      />
       <VaultStack.Screen name="MoveItem" component={MoveItemScreen} />
     </VaultStack.Group>
   </>

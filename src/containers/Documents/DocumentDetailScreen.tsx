@@ -52,7 +52,8 @@ export function DocumentDetailScreen({
             {
               icon: 'pencil-outline',
               label: t('actions.edit'),
-              onPress: () => navigation.navigate('DocumentEditor', { recordId }),
+              onPress: () =>
+                navigation.navigate('DocumentEditor', { recordId }),
             },
           ]}
         />

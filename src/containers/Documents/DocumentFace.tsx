@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { CARD_ASPECT_RATIO, CardLineArt } from '../../components/CardLineArt';
 import { Icon, type IconName } from '../../components/Icon';
 import { PaletteSurface } from '../../components/PaletteSurface';
-import { getRecordLabel, RecordMarks } from '../../components/record/RecordMarks';
+import {
+  getRecordLabel,
+  RecordMarks,
+} from '../../components/record/RecordMarks';
 import { SpringPressable } from '../../components/SpringPressable';
 import { Text } from '../../components/Text';
 import { getExpiryStatus } from '../../core/dates/expiry';
@@ -58,7 +61,12 @@ export function DocumentTile({
   const expiryText = useExpiryStatus(document)?.text ?? '';
   return (
     <SpringPressable
-      aria-label={getRecordLabel(document, title, document.holderName, expiryText)}
+      aria-label={getRecordLabel(
+        document,
+        title,
+        document.holderName,
+        expiryText,
+      )}
       onPress={onPress}
       containerStyle={{ flexGrow: 1 }}
       className="grow"
@@ -121,7 +129,11 @@ export function DocumentCard({
             {isRevealed ? number : maskDocumentNumber(number)}
           </Text>
           <View className="flex-row items-center justify-between gap-3">
-            <Text variant="secondaryStrong" numberOfLines={1} className="flex-1">
+            <Text
+              variant="secondaryStrong"
+              numberOfLines={1}
+              className="flex-1"
+            >
               {holderName}
             </Text>
             <ExpiryLabel document={document} />

@@ -21,7 +21,11 @@ export function DocumentImageScreen({
 
   return (
     <Screen>
-      <ScreenHeader title={title} leaveAction="close" onLeave={navigation.goBack}>
+      <ScreenHeader
+        title={title}
+        leaveAction="close"
+        onLeave={navigation.goBack}
+      >
         {total > 1 && (
           <>
             <IconButton

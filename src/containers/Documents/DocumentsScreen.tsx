@@ -54,7 +54,8 @@ export function DocumentsScreen() {
     ],
   });
   const isEmpty =
-    documents.length + countItems(getContents(tree, null)) === 0 && !medicalCard;
+    documents.length + countItems(getContents(tree, null)) === 0 &&
+    !medicalCard;
 
   function startAdding() {
     setFilter('all');

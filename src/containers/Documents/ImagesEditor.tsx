@@ -23,7 +23,9 @@ export function ImagesEditor({
   const { colors } = useTheme();
   const openPicker = usePickSources(addImages);
   const [overlay, setOverlay] = useState<'menu' | 'camera' | null>(null);
-  const label = t(isAdding ? 'documents.images.adding' : 'documents.images.add');
+  const label = t(
+    isAdding ? 'documents.images.adding' : 'documents.images.add',
+  );
 
   return (
     <View className="gap-2">
@@ -43,7 +45,11 @@ export function ImagesEditor({
             ) : (
               <Icon name="camera-plus-outline" size={26} color="accentText" />
             )}
-            <Text variant="secondaryStrong" color="accentText" numberOfLines={1}>
+            <Text
+              variant="secondaryStrong"
+              color="accentText"
+              numberOfLines={1}
+            >
               {label}
             </Text>
           </Pressable>

@@ -38,7 +38,11 @@ interface ListEditorProps<T> {
   name: (typeof MEDICAL_LISTS)[number] | 'contacts';
   title: string;
   emptyEntry: T;
-  renderEntry(entry: { path: string; label: string; isNew: boolean }): ReactNode;
+  renderEntry(entry: {
+    path: string;
+    label: string;
+    isNew: boolean;
+  }): ReactNode;
 }
 
 function ListEditor<T>({
@@ -53,7 +57,10 @@ function ListEditor<T>({
 
   function addEntry() {
     if (entries.length >= MAX_ENTRY_COUNT) {
-      showToast(t('medical.tooManyEntries', { limit: MAX_ENTRY_COUNT }), 'error');
+      showToast(
+        t('medical.tooManyEntries', { limit: MAX_ENTRY_COUNT }),
+        'error',
+      );
       return;
     }
     setAddedIndex(entries.length);

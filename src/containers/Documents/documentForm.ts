@@ -50,7 +50,8 @@ export const documentForm: RecordForm<'identityDocument', DocumentValues> = {
   }),
   toFields: values => ({
     documentType: values.documentType,
-    customType: values.documentType === 'custom' ? values.customType.trim() : '',
+    customType:
+      values.documentType === 'custom' ? values.customType.trim() : '',
     holderName: values.holderName.trim(),
     number: values.number.trim(),
     nationality: values.nationality.trim(),

@@ -6,7 +6,11 @@ import type { RecordForm } from '../../hooks/useRecordEditor';
 import { t } from '../../i18n';
 import type { RecordFields } from '../../models/vaultRecord';
 
-export const MEDICAL_LISTS = ['allergies', 'conditions', 'medications'] as const;
+export const MEDICAL_LISTS = [
+  'allergies',
+  'conditions',
+  'medications',
+] as const;
 
 type MedicalValues = Omit<RecordFields<'medicalCard'>, 'insurance'> & {
   provider: string;

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { getRecordLabel, RecordMarks } from '../../components/record/RecordMarks';
+import {
+  getRecordLabel,
+  RecordMarks,
+} from '../../components/record/RecordMarks';
 import { Row } from '../../components/Row';
 import { Tile } from '../../components/Tile';
 import { countItems, getContents } from '../../core/directories/directoryTree';
@@ -29,7 +32,8 @@ export function DirectoryRow({
     countItems(getContents(selectDirectoryTree(state), directory.id)),
   );
   const detail =
-    subtitle ?? (count > 0 ? t('files.itemCount', { count }) : t('files.empty'));
+    subtitle ??
+    (count > 0 ? t('files.itemCount', { count }) : t('files.empty'));
   return (
     <Row
       aria-label={getRecordLabel(directory, directory.name, detail)}

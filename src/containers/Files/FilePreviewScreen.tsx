@@ -82,7 +82,9 @@ export function FilePreviewScreen({
         <IconButton
           variant={favourite ? 'highlighted' : 'plain'}
           icon={favourite ? 'star' : 'star-outline'}
-          label={t(favourite ? 'record.removeFavourite' : 'record.addFavourite')}
+          label={t(
+            favourite ? 'record.removeFavourite' : 'record.addFavourite',
+          )}
           onPress={() =>
             dispatch(updateRecord(file, { favourite: !favourite })).catch(
               showError,

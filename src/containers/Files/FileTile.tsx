@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getRecordLabel, RecordMarks } from '../../components/record/RecordMarks';
+import {
+  getRecordLabel,
+  RecordMarks,
+} from '../../components/record/RecordMarks';
 import { SpringPressable } from '../../components/SpringPressable';
 import { Text } from '../../components/Text';
-import { formatFileSummary, getFileKind } from '../../core/directories/fileText';
+import {
+  formatFileSummary,
+  getFileKind,
+} from '../../core/directories/fileText';
 import type { VaultFile } from '../../models/files';
 import { Thumbnail } from './Thumbnail';
 

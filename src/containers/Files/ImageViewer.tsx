@@ -76,8 +76,12 @@ export function ImageViewer({ uri, label }: { uri: string; label: string }) {
       <View className="absolute bottom-4 right-4">
         <IconButton
           variant="filled"
-          icon={zoom.isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-          label={t(zoom.isZoomed ? 'files.preview.zoomOut' : 'files.preview.zoomIn')}
+          icon={
+            zoom.isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'
+          }
+          label={t(
+            zoom.isZoomed ? 'files.preview.zoomOut' : 'files.preview.zoomIn',
+          )}
           onPress={zoom.toggleZoom}
         />
       </View>

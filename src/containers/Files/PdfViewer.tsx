@@ -68,7 +68,9 @@ export function PdfViewer({ uri }: { uri: string }) {
   const { PdfView } = useServices().views;
   const { bottom } = useSafeAreaInsets();
   const [password, setPassword] = useState<string>();
-  const [failure, setFailure] = useState<'password' | 'unreadable' | null>(null);
+  const [failure, setFailure] = useState<'password' | 'unreadable' | null>(
+    null,
+  );
   const [pageCount, setPageCount] = useState(0);
   const [pageNumber, setPageNumber] = useState(1);
 

@@ -44,7 +44,11 @@ export function PhotoCaptureModal({
       return;
     }
     haptics.trigger('success');
-    const name = createFileName(t('imports.scanName'), clock.getTimeMs(), 'jpg');
+    const name = createFileName(
+      t('imports.scanName'),
+      clock.getTimeMs(),
+      'jpg',
+    );
     closeWith([{ name, bytes }]);
   }
 

@@ -26,9 +26,7 @@ export function Thumbnail({ fileId, kind }: ThumbnailProps) {
         <View
           className={clsx(
             'absolute overflow-hidden',
-            kind === 'pdf'
-              ? 'top-3 aspect-[3/4] w-3/5 rounded-t'
-              : 'size-full',
+            kind === 'pdf' ? 'top-3 aspect-[3/4] w-3/5 rounded-t' : 'size-full',
           )}
         >
           <Image

@@ -21,7 +21,11 @@ interface AddMenuOptions {
 }
 
 /** The menu that adds to a directory. The caller renders `addMenu`. */
-export function useAddMenu({ title, directoryId, actions = [] }: AddMenuOptions) {
+export function useAddMenu({
+  title,
+  directoryId,
+  actions = [],
+}: AddMenuOptions) {
   const navigation = useNavigation();
   const dispatch = useVaultDispatch();
   const store = useVaultStore();

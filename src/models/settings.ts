@@ -26,12 +26,17 @@ export interface GeneratorOptions {
 export interface VaultSettings {
   autoLockSeconds: (typeof AUTO_LOCK_SECONDS)[number];
   remindersEnabled: boolean;
+  autofillEnabled: boolean;
+  /** An ISO timestamp. */
+  lastBackupAt: string | null;
   generator: GeneratorOptions;
 }
 
 export const DEFAULT_VAULT_SETTINGS: VaultSettings = {
   autoLockSeconds: 60,
   remindersEnabled: false,
+  autofillEnabled: false,
+  lastBackupAt: null,
   generator: {
     length: 20,
     uppercase: true,

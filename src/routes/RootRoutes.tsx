@@ -1,7 +1,13 @@
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { Provider } from 'react-redux';
 
+import { WidgetLinkHandler } from '../containers/Widgets/WidgetLinkHandler';
 import { useLifecycleState } from '../hooks/useLifecycleState';
+import {
+  RecordRequestContext,
+  type RecordRequest,
+} from '../hooks/useRecordRequest';
+import { useReminderPresses } from '../hooks/useReminderPresses';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { useVaultAccess } from '../hooks/useVaultAccess';
@@ -37,11 +43,14 @@ function AppSwitcherCover() {
 export function RootRoutes() {
   const access = useVaultAccess();
   const state = useSyncExternalStore(access.subscribe, access.getState);
+  const recordRequestState = useState<RecordRequest | null>(null);
+  useReminderPresses(recordRequestState[1]);
   return (
-    <>
+    <RecordRequestContext value={recordRequestState}>
       <AccessRoutes state={state} />
+      <WidgetLinkHandler />
       {/* The biometric prompt makes iOS inactive; it must not blur the keypad. */}
       {state.status !== 'locked' && <AppSwitcherCover />}
-    </>
+    </RecordRequestContext>
   );
 }

@@ -1,15 +1,29 @@
 import { useState } from 'react';
 
+import { useOpenRequestedRecord } from '../hooks/useRecordRequest';
+import { useReminderSync } from '../hooks/useReminderSync';
+import { useSnapshotSync } from '../hooks/useSnapshotSync';
 import { useVaultStore } from '../hooks/useVaultStore';
 import type { StartRoute } from '../reducers/vaultAccess';
+import { backupRoutes } from './backupRoutes';
 import { documentRoutes } from './documentRoutes';
+import { extensionRoutes } from './extensionRoutes';
 import { HomeTabs } from './HomeTabs';
 import { loginRoutes } from './loginRoutes';
 import { NavigationRoot } from './NavigationRoot';
 import { noteRoutes } from './noteRoutes';
+import { searchRoutes } from './searchRoutes';
 import { settingsRoutes } from './settingsRoutes';
 import { VaultStack } from './vaultStack';
 import { walletRoutes } from './walletRoutes';
+
+/** Work that runs for as long as a vault is open, whichever screen shows. */
+function VaultEffects() {
+  useReminderSync();
+  useSnapshotSync();
+  useOpenRequestedRecord();
+  return null;
+}
 
 /** Every screen of an unlocked vault. Editors that have a draft reopen. */
 export function VaultRoutes({ startRoutes }: { startRoutes: StartRoute[] }) {
@@ -30,8 +44,12 @@ export function VaultRoutes({ startRoutes }: { startRoutes: StartRoute[] }) {
         {loginRoutes}
         {documentRoutes}
         {noteRoutes}
+        {searchRoutes}
         {settingsRoutes}
+        {extensionRoutes}
+        {backupRoutes}
       </VaultStack.Navigator>
+      <VaultEffects />
     </NavigationRoot>
   );
 }

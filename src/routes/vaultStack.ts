@@ -4,21 +4,26 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { BackupRouteParams } from './backupRoutes';
 import type { DocumentRouteParams } from './documentRoutes';
+import type { ExtensionRouteParams } from './extensionRoutes';
 import type { LoginRouteParams } from './loginRoutes';
 import type { NoteRouteParams } from './noteRoutes';
+import type { SearchRouteParams } from './searchRoutes';
 import type { SettingsRouteParams } from './settingsRoutes';
 import type { WalletRouteParams } from './walletRoutes';
 
 /** Route parameters hold ids and options only, never a key or a secret. */
 export type VaultRouteParams = {
   Home: undefined;
-  Search: undefined;
 } & WalletRouteParams &
   LoginRouteParams &
   DocumentRouteParams &
   NoteRouteParams &
-  SettingsRouteParams;
+  SearchRouteParams &
+  SettingsRouteParams &
+  ExtensionRouteParams &
+  BackupRouteParams;
 
 export type VaultScreenProps<Name extends keyof VaultRouteParams> =
   NativeStackScreenProps<VaultRouteParams, Name>;

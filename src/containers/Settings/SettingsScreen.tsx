@@ -5,6 +5,10 @@ import { Row } from '../../components/Row';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TabScreen } from '../../components/TabScreen';
 import { t } from '../../i18n';
+import { AutofillRow } from '../Autofill/AutofillRow';
+import { BackupGroup } from '../Backup/BackupGroup';
+import { RemindersRow } from '../Reminders/RemindersRow';
+import { WidgetsRow } from '../Widgets/WidgetsRow';
 import { AutoLockRow } from './AutoLockRow';
 import { BiometricsRow } from './BiometricsRow';
 import { ThemeRow } from './ThemeRow';
@@ -31,8 +35,12 @@ export function SettingsScreen() {
           />
         </Group>
         <Group title={t('settings.phoneSection')}>
+          <RemindersRow />
+          <AutofillRow />
+          <WidgetsRow />
           <ThemeRow />
         </Group>
+        <BackupGroup />
         <Group>
           <WipeRow />
         </Group>

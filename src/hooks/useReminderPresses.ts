@@ -1,0 +1,7 @@
+import type { RecordRequest } from './useRecordRequest';
+
+export function useReminderPresses(
+  onRequest: (request: RecordRequest) => void,
+): void {
+  void onRequest;
+}

@@ -1,0 +1,3 @@
+export type BackupRouteParams = Record<never, never>;
+
+export const backupRoutes = <></>;

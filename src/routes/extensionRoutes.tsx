@@ -1,0 +1,3 @@
+export type ExtensionRouteParams = Record<never, never>;
+
+export const extensionRoutes = <></>;

@@ -4,6 +4,7 @@ import {
   groupCharacters,
   groupInFours,
   normalizeCode,
+  removeSeparators,
 } from '../text/normalizeCode';
 
 const MIN_DIGIT_COUNT = 12;
@@ -70,8 +71,8 @@ export function groupCardNumber(digits: string): string {
 }
 
 /** The dots are the same for every number, so they say nothing of its length. */
-export function maskCardNumber(digits: string): string {
-  return `•••• •••• •••• ${digits.slice(-4)}`;
+export function maskNumber(number: string): string {
+  return `•••• •••• •••• ${removeSeparators(number).slice(-4).padStart(4, '•')}`;
 }
 
 export function parseCardNumber(text: string) {

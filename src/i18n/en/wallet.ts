@@ -140,7 +140,6 @@ export const wallet = {
       typeInstead: 'Type it in instead',
     },
     cardScan: {
-      open: 'Scan card with the camera',
       title: 'Scan your card',
       purpose:
         'The camera reads your card on this phone, so you don’t have to type it. No photo is kept.',

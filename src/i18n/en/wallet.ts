@@ -133,7 +133,6 @@ export const wallet = {
       showAll: 'Show all',
       hideAll: 'Hide all',
       copyNumber: 'Copy number',
-      copyIban: 'Copy IBAN',
       copyKey: 'Copy key',
       showToScan: 'Show to scan',
       showNamedToScan: 'Show barcode of {{name}}',

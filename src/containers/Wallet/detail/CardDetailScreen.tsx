@@ -34,15 +34,6 @@ function getHeaderTitle(record: WalletRecord): string {
     : t('wallet.kindTitle', { kind: t(`wallet.kinds.${record.kind}`) });
 }
 
-function getCopyLabel(record: WalletRecord): string {
-  if (record.type === 'licence') {
-    return t('wallet.actions.copyKey');
-  }
-  return record.type === 'bankAccount' && record.iban
-    ? t('wallet.actions.copyIban')
-    : t('wallet.actions.copyNumber');
-}
-
 function CardDetail({ record }: { record: WalletRecord }) {
   const navigation = useNavigation();
   const copy = useCopy();
@@ -88,7 +79,9 @@ function CardDetail({ record }: { record: WalletRecord }) {
             mainAction,
             {
               icon: 'content-copy',
-              label: getCopyLabel(record),
+              label: t(
+                `wallet.actions.${type === 'licence' ? 'copyKey' : 'copyNumber'}`,
+              ),
               onPress: () => copy(fields[0]?.value ?? ''),
             },
             {

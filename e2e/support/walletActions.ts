@@ -7,7 +7,7 @@ export async function openNewCard(phone: Phone, menuTitle: string) {
 
 export async function chooseFormat(phone: Phone, formatName: string) {
   await phone.pressButton(/^Barcode type/);
-  await phone.press('radio', formatName);
+  await phone.press('radio', new RegExp(`^${formatName},`));
   await phone.getByRole('button', `Barcode type, ${formatName}`).waitFor();
 }
 

@@ -14,7 +14,7 @@ export async function openNewCard(menuTitle: string) {
 
 export async function chooseFormat(formatName: string) {
   await pressButton(/^Barcode type/);
-  await press('radio', formatName);
+  await press('radio', new RegExp(`^${formatName},`));
 }
 
 /** Saves, waits for the detail screen, and returns the vault's only record. */

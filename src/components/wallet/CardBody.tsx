@@ -70,7 +70,7 @@ export function CardBody({ card, bounds, isRevealed }: CardBodyProps) {
   )?.variant;
 
   return (
-    <View aria-hidden className="h-3/5 justify-between">
+    <View aria-hidden className="h-2/3 justify-between">
       <CardText
         variant={numberVariant ?? 'monoSmall'}
         numberOfLines={2}

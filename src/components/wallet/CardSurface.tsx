@@ -30,7 +30,7 @@ function CardArt({ uri }: { uri: string }) {
         resizeMode="cover"
         style={StyleSheet.absoluteFill}
       />
-      <Svg width="100%" height="100%">
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             {SCRIM_STOPS.map(([offset, opacity]) => (

@@ -117,7 +117,7 @@ export function ScanView({
           </Text>
         </View>
         <View className="flex-row items-center justify-center gap-2 p-4">
-          <Icon name="brightness-5" size={18} color="textSecondary" />
+          <Icon name="white-balance-sunny" size={18} color="textSecondary" />
           <Text
             variant={isCompact ? 'caption' : 'secondary'}
             color="textSecondary"

@@ -21,7 +21,7 @@ import { useExpiryAlert } from './useExpiryAlert';
 
 const PRESSED_OFFSET = -8;
 // Cast upwards only, because the side shadows of stacked cards would add up.
-const CARD_SHADOW = '0 -4px 8px -3px rgba(0, 0, 0, 0.3)';
+const CARD_SHADOW = '0 -6px 6px -5px rgba(0, 0, 0, 0.3)';
 
 interface DeckCardProps {
   record: WalletRecord;

@@ -23,6 +23,9 @@ export function parseCardExpiry(text: string): CardExpiry | null {
       MONTH_NAME,
       (_, name: string) => ` ${MONTH_ABBREVIATIONS.indexOf(name) + 1} `,
     )
+    // Dropping the letter of "1O/29" would turn October into January.
+    .replace(/o(?=\d)|(?<=\d)o/g, '0')
+    .replace(/\b[il](?=\d)|(?<=\d)[il]\b/g, '1')
     .replace(/\D+/g, ' ')
     .trim();
   const monthFirst = MONTH_FIRST.exec(numbers);

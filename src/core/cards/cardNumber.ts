@@ -71,8 +71,9 @@ export function groupCardNumber(digits: string): string {
 }
 
 /** The dots are the same for every number, so they say nothing of its length. */
-export function maskNumber(number: string): string {
-  return `•••• •••• •••• ${removeSeparators(number).slice(-4).padStart(4, '•')}`;
+export function maskNumber(number: string, dotGroupCount = 3): string {
+  const lastFour = removeSeparators(number).slice(-4).padStart(4, '•');
+  return '•••• '.repeat(dotGroupCount) + lastFour;
 }
 
 export function parseCardNumber(text: string) {

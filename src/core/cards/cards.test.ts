@@ -79,6 +79,13 @@ describe('card number', () => {
 
 describe('expiry', () => {
   test.each([
+    ['1O/29', 10],
+    ['l2/29', 12],
+  ])('reads the letter in %j as its digit', (text, month) => {
+    expect(parseCardExpiry(text)).toEqual({ month, year: 2029 });
+  });
+
+  test.each([
     '429',
     '042029',
     '202904',

@@ -20,11 +20,19 @@ import type {
 
 type CardField = ComponentProps<typeof FieldRow>;
 
+/** A third group would wrap beside the buttons on a small phone. */
+const DOT_GROUP_COUNT = 2;
 const SECURITY_CODE_MASK = '•••';
 
 function createNumberField(label: string, display: string): CardField {
   const value = display.replace(/\s/g, '');
-  return { label, value, display, isSecret: true, mask: maskNumber(value) };
+  return {
+    label,
+    value,
+    display,
+    isSecret: true,
+    mask: maskNumber(value, DOT_GROUP_COUNT),
+  };
 }
 
 function createDateField(label: string, date: string | null): CardField {

@@ -25,6 +25,7 @@ const MAX_SCANNABLE_COLUMN_COUNT = 560;
 const FORMAT_OPTIONS = BARCODE_FORMATS.map(value => ({
   value,
   label: getFormatName(value),
+  description: t(`barcode.descriptions.${value}`),
 }));
 const KIND_OPTIONS = LOYALTY_KINDS.map(value => ({
   value,

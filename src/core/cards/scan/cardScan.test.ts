@@ -20,6 +20,21 @@ test.each(vectors)('$id: $description', ({ input, expected }) => {
 
 test.each([
   [
+    'groups of fives read as letters',
+    ['SSSS', '5555', 'SSSS', '4444'],
+    { number: '5555555555554444' },
+  ],
+  [
+    'a group of mixed letters',
+    ['5105 IOSI 0510 5100'],
+    { number: '5105105105105100' },
+  ],
+  [
+    'no code from small print beside the number',
+    ['5555 5555 5555 4444 5555'],
+    { number: '5555555555554444', securityCode: null },
+  ],
+  [
     'a number with dashes',
     ['5555-5555-5555-4444'],
     { number: '5555555555554444' },

@@ -35,13 +35,19 @@ function findUnlabelledCode(lines: string[], digits: string | undefined) {
   return getOnlyItem(lines.filter(line => /^\d{3}$/.test(line)));
 }
 
+/** Many cards repeat their first four digits in small print. */
+function getTrailingCode(number: NumberMatch | null): string | undefined {
+  const code = number?.trailingCode;
+  return code === number?.digits.slice(0, 4) ? undefined : code;
+}
+
 export function findSecurityCode(
   lines: string[],
   number: NumberMatch | null,
   currentYear: number,
 ): string | null {
   const knownCode =
-    LABELLED_CODE.exec(lines.join('\n'))?.[1] ?? number?.trailingCode;
+    LABELLED_CODE.exec(lines.join('\n'))?.[1] ?? getTrailingCode(number);
   if (knownCode) {
     return knownCode;
   }

@@ -15,22 +15,26 @@ export interface CardReading {
 const CONFUSABLE_LETTERS = ['OoDQ', 'Ili|', 'Zz', '', '', 'Ss', 'Gb', '', 'B'];
 const DIGIT_LIKE_WORD = new RegExp(`^[\\d${CONFUSABLE_LETTERS.join('')}]+$`);
 
-function correctWord(word: string): string {
-  // "BIS" and "BOB" are words, but "OOOO" and the "IO" of "IO/29" are digits.
-  const isNumber = DIGIT_LIKE_WORD.test(word) && /\d|^[OoIl]{2,}$/.test(word);
-  return isNumber
-    ? word.replace(/\D/g, letter =>
-        String(
-          CONFUSABLE_LETTERS.findIndex(letters => letters.includes(letter)),
-        ),
-      )
-    : word;
+/** "BIS" and "BOB" are words, but "SSSS" and the "IO" of "IO/29" are digits. */
+function isMisreadNumber(word: string, line: string): boolean {
+  const isGroupBesideDigits = word.length >= 4 && /\d{4}/.test(line);
+  return (
+    DIGIT_LIKE_WORD.test(word) &&
+    (isGroupBesideDigits || /\d|^[OoIl]{2,}$|^(.)\1{3}$/.test(word))
+  );
 }
 
-function correctLine(line: string): string {
-  return normalizeCode(line)
-    .replace(/\s+/g, ' ')
-    .replace(/[\w|]+/g, correctWord);
+function toDigit(letter: string): string {
+  return String(
+    CONFUSABLE_LETTERS.findIndex(letters => letters.includes(letter)),
+  );
+}
+
+function correctLine(recognizedLine: string): string {
+  const line = normalizeCode(recognizedLine).replace(/\s+/g, ' ');
+  return line.replace(/[\w|]+/g, word =>
+    isMisreadNumber(word, line) ? word.replace(/\D/g, toDigit) : word,
+  );
 }
 
 /** Reads the text recognised in one camera frame. `currentDate` is YYYY-MM-DD. */

@@ -1,3 +1,4 @@
+import { invalidateAutofillKey } from '../standIns/extensions';
 import { linkEvents, notificationPressEvents } from '../standIns/system';
 import { createBootState, getDeviceState, setDeviceState } from './deviceState';
 import { restartApp, type LaunchOptions } from './launchOptions';
@@ -26,6 +27,7 @@ export const deviceControls = {
   setTime(timeMs: number): void {
     setDeviceState({ timeOffsetMs: timeMs - Date.now() });
   },
+  invalidateAutofillKey,
   openLink(url: string): void {
     linkEvents.emit(url);
   },

@@ -1,4 +1,5 @@
 import type { LifecycleState } from '../../src/device/appLifecycle';
+import type { Extensions } from '../../src/device/extensions';
 import type {
   BiometricFailure,
   BiometricKind,
@@ -30,6 +31,8 @@ export interface DeviceState {
   clipboardExpiresAtMs: number | null;
   dialledUrl: string | null;
   pendingNotifications: ScheduledNotification[];
+  platform: Extensions['platform'];
+  isAutofillProvider: boolean;
   bootId: string;
   /** Added to the browser's time to give the device's date. */
   timeOffsetMs: number;
@@ -64,6 +67,8 @@ function loadDeviceState(): DeviceState {
     clipboardExpiresAtMs: null,
     dialledUrl: null,
     pendingNotifications: [],
+    platform: 'ios',
+    isAutofillProvider: false,
     timeOffsetMs: 0,
     ...createBootState(),
     ...storedState,

@@ -4,6 +4,7 @@ import { getDeviceState, subscribeToDeviceState } from '../device/deviceState';
 import { restartApp, type StorageAction } from '../device/launchOptions';
 import { DECOY_PASSCODE, MAIN_PASSCODE } from '../sampleVault/passcodes';
 import { Section, StateCheckbox } from './controls';
+import { ExtensionsSection } from './ExtensionsSection';
 import { CameraSection, PermissionsSection } from './sensorSections';
 import {
   LifecycleSection,
@@ -47,6 +48,7 @@ export function Panel() {
       <CameraSection />
       <OutputSection />
       <NotificationsSection />
+      <ExtensionsSection />
       <LinkSection />
       <Section title="Faults">
         <StateCheckbox label="The disk is full" name="isDiskFull" />

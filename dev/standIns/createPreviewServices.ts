@@ -1,5 +1,6 @@
 import type { Services } from '../../src/device/services';
 import { databases } from './databases';
+import { extensions } from './extensions';
 import { fileSystem } from './fileSystem';
 import { keyStore, settingsStorage } from './keyValueStores';
 import { pickers } from './pickers';
@@ -28,6 +29,7 @@ export function createPreviewServices(launchUrl: string | null): Services {
     crypto: webCrypto,
     databases,
     display,
+    extensions,
     fileSystem,
     haptics,
     keyStore,

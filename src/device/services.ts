@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { CryptoProvider } from './crypto';
 import type { DatabaseProvider } from './database';
 import type { Display } from './display';
+import type { Extensions } from './extensions';
 import type { FileSystem } from './fileSystem';
 import type { Haptics } from './haptics';
 import type { KeyStore } from './keyStore';
@@ -31,6 +32,7 @@ export interface Services extends StorageServices {
   cameraPermission: Permission;
   clipboard: Clipboard;
   display: Display;
+  extensions: Extensions;
   haptics: Haptics;
   links: Links;
   notifications: Notifications;

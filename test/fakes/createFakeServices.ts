@@ -4,6 +4,7 @@ import { createFakeViews } from './createFakeViews';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeDisplay } from './FakeDisplay';
+import { FakeExtensions } from './FakeExtensions';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeLinks } from './FakeLinks';
 import { FakeNotifications } from './FakeNotifications';
@@ -21,6 +22,7 @@ export function createFakeServices() {
     cameraPermission: new FakePermission(),
     clipboard: new FakeClipboard(clock),
     display: new FakeDisplay(),
+    extensions: new FakeExtensions(),
     haptics: new FakeHaptics(),
     links: new FakeLinks(),
     notifications: new FakeNotifications(clock),

@@ -11,6 +11,7 @@ import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { databases } from './databases';
 import { display } from './display';
+import { extensions } from './extensions';
 import { fileSystem } from './fileSystem';
 import { haptics } from './haptics';
 import { iosKeyStore } from './iosKeyStore';
@@ -29,6 +30,7 @@ export function createNativeServices(): Services {
     crypto: createCryptoProvider(QuickCrypto),
     databases,
     display,
+    extensions,
     fileSystem,
     haptics,
     keyStore: Platform.OS === 'ios' ? iosKeyStore : createAndroidKeyStore(),

@@ -1,3 +1,4 @@
+import { dragChecklistItem } from '../support/dragChecklistItem';
 import type { Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
@@ -18,6 +19,25 @@ export const scenes: Scene[] = [
       await phone.pressButton('Cancel');
       await phone.pressButton('Back');
       await capture('discard');
+    },
+  },
+  {
+    name: 'checklist',
+    async run(phone, capture) {
+      await phone.openTab('Notes');
+      await phone.pressButton(/^Packing/);
+      await capture('checklist');
+      await dragChecklistItem(phone, 'Tickets', 'Sun cream');
+      await capture('checklist-dragging');
+      await phone.page.mouse.up();
+      await phone.fillField('Title', 'Что взять с собой в долгую поездку 東京');
+      await phone.fillField(
+        'Item 1',
+        'Passport, both visas and the printed hotel booking',
+      );
+      await capture('checklist-long-text');
+      await phone.press('radio', 'Text');
+      await capture('checklist-as-text');
     },
   },
   {

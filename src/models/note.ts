@@ -25,3 +25,4 @@ export const noteSchema = recordBaseSchema.shape({
 });
 
 export type Note = InferType<typeof noteSchema>;
+export type ChecklistItem = InferType<typeof checklistItemSchema>;

@@ -12,3 +12,17 @@ export function buildNote(fields: Partial<Note> = {}): Note {
     ...fields,
   };
 }
+
+export function buildChecklist(texts: string[]): Note {
+  return buildNote({
+    title: 'Shopping',
+    mode: 'checklist',
+    body: texts.join('\n'),
+    items: texts.map((text, order) => ({
+      id: `item-${order}`,
+      text,
+      checked: false,
+      order,
+    })),
+  });
+}

@@ -4,7 +4,6 @@ import { Pressable, View } from 'react-native';
 import { CustomFieldsEditor } from '../../components/form/CustomFieldsEditor';
 import { FieldMessage } from '../../components/form/FieldFrame';
 import { Input } from '../../components/form/Input';
-import { NEXT_KEY_PROPS } from '../../components/form/nextKeyProps';
 import { PalettePicker } from '../../components/form/PalettePicker';
 import { PaletteSurface } from '../../components/PaletteSurface';
 import { EditorFrame, SaveFooter } from '../../components/record/EditorScreen';
@@ -14,17 +13,28 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { t } from '../../i18n';
 import type { VaultScreenProps } from '../../routes/vaultStack';
+import { ChecklistBody } from './ChecklistBody';
 import { noteForm } from './noteForm';
+import { NoteHeading } from './NoteHeading';
+import { useChecklist } from './useChecklist';
 
 /** A note is read and edited on the same screen. */
 export function NoteScreen({ route, navigation }: VaultScreenProps<'Note'>) {
   const editor = useRecordEditor(noteForm, {
-    recordId: route.params?.recordId,
+    recordId: route.params.recordId,
+    defaults: { mode: route.params.mode ?? 'plain' },
     onSaved: () => navigation.goBack(),
   });
   const { values, errors, setFieldValue } = editor.formik;
   const [isPickingColor, setIsPickingColor] = useState(false);
+  const checklist = useChecklist(editor);
   const showsSave = editor.isNew || editor.hasChanges;
+  const heading = (
+    <NoteHeading
+      focusesTitle={editor.isNew && !values.title}
+      onModeChange={checklist.setMode}
+    />
+  );
 
   return (
     <EditorFrame editor={editor}>
@@ -57,33 +67,27 @@ export function NoteScreen({ route, navigation }: VaultScreenProps<'Note'>) {
           />
         </View>
       )}
-      <ScrollContent hasFooter={showsSave}>
-        <View>
-          <Input
-            {...NEXT_KEY_PROPS}
-            variant="title"
-            aria-label={t('notes.title')}
-            placeholder={t('notes.title')}
-            autoFocus={editor.isNew}
-            value={values.title}
-            onChangeText={text => void setFieldValue('title', text)}
-            style={{ paddingVertical: 0, minHeight: 44 }}
-          />
-          <FieldMessage error={errors.title} />
-        </View>
-        <View className="grow rounded-group bg-surface px-4">
-          <Input
-            multiline
-            aria-label={t('notes.body')}
-            placeholder={t('notes.bodyPlaceholder')}
-            value={values.body}
-            onChangeText={text => void setFieldValue('body', text)}
-            style={{ flexGrow: 1, minHeight: 200, paddingVertical: 14 }}
-          />
-        </View>
-        <FieldMessage error={errors.body} />
-        <CustomFieldsEditor />
-      </ScrollContent>
+      {values.mode === 'checklist' ? (
+        <ChecklistBody checklist={checklist} hasFooter={showsSave}>
+          {heading}
+        </ChecklistBody>
+      ) : (
+        <ScrollContent hasFooter={showsSave}>
+          {heading}
+          <View className="grow rounded-group bg-surface px-4">
+            <Input
+              multiline
+              aria-label={t('notes.body')}
+              placeholder={t('notes.bodyPlaceholder')}
+              value={values.body}
+              onChangeText={text => void setFieldValue('body', text)}
+              style={{ flexGrow: 1, minHeight: 160, paddingVertical: 14 }}
+            />
+          </View>
+          <FieldMessage error={errors.body} />
+          <CustomFieldsEditor />
+        </ScrollContent>
+      )}
       {showsSave && (
         <SaveFooter editor={editor} isDisabled={!editor.hasChanges} />
       )}

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
 import { PaletteSurface } from '../../components/PaletteSurface';
 import {
   getRecordLabel,
@@ -11,8 +10,7 @@ import { SpringPressable } from '../../components/SpringPressable';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { Note } from '../../models/note';
-
-const PREVIEW_LENGTH = 200;
+import { NotePreview } from './NotePreview';
 
 interface NoteTileProps {
   note: Note;
@@ -24,8 +22,6 @@ export const NoteTile = memo(function NoteTile({
   onOpen,
 }: NoteTileProps) {
   const title = note.title || t('notes.untitled');
-  const hiddenCount = note.customFields.filter(field => field.hidden).length;
-  const preview = note.body.slice(0, PREVIEW_LENGTH).trim();
 
   return (
     <SpringPressable
@@ -44,19 +40,7 @@ export const NoteTile = memo(function NoteTile({
           </Text>
           <RecordMarks record={note} />
         </View>
-        {!!preview && (
-          <Text variant="secondary" numberOfLines={hiddenCount > 0 ? 4 : 6}>
-            {preview}
-          </Text>
-        )}
-        {hiddenCount > 0 && (
-          <View className="flex-row items-center gap-1.5 pt-1">
-            <Icon name="eye-off-outline" size={16} />
-            <Text variant="secondary" numberOfLines={1} className="flex-1">
-              {t('notes.hiddenFieldCount', { count: hiddenCount })}
-            </Text>
-          </View>
-        )}
+        <NotePreview note={note} />
       </PaletteSurface>
     </SpringPressable>
   );

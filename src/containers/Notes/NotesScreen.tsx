@@ -13,7 +13,24 @@ import type { Note } from '../../models/note';
 import { createRecordsSelector } from '../../reducers/recordSelectors';
 import { NoteTile } from './NoteTile';
 
-const FILTERS = ['all', 'favourites'] as const;
+const FILTERS = {
+  all: { label: t('home.all'), matches: () => true },
+  favourites: {
+    label: t('home.favourites'),
+    matches: (note: Note) => note.favourite,
+  },
+  checklists: {
+    label: t('notes.checklists'),
+    matches: (note: Note) => note.mode === 'checklist',
+  },
+};
+
+type Filter = keyof typeof FILTERS;
+
+const FILTER_OPTIONS = Object.entries(FILTERS).map(([value, { label }]) => ({
+  value: value as Filter,
+  label,
+}));
 
 const selectSortedNotes = createSelector(
   [createRecordsSelector(['note'])],
@@ -23,9 +40,9 @@ const selectSortedNotes = createSelector(
 export function NotesScreen() {
   const navigation = useNavigation();
   const notes = useVaultSelector(selectSortedNotes);
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [filter, setFilter] = useState<Filter>('all');
   const visibleNotes = useMemo(
-    () => (filter === 'all' ? notes : notes.filter(note => note.favourite)),
+    () => notes.filter(FILTERS[filter].matches),
     [notes, filter],
   );
   const openNote = useCallback(
@@ -35,7 +52,9 @@ export function NotesScreen() {
 
   function addNote() {
     setFilter('all');
-    navigation.navigate('Note');
+    navigation.navigate('Note', {
+      mode: filter === 'checklists' ? 'checklist' : 'plain',
+    });
   }
 
   return (
@@ -56,16 +75,25 @@ export function NotesScreen() {
       ) : (
         <>
           <FilterChips
-            options={FILTERS.map(value => ({
-              value,
-              label: t(`home.${value}`),
-            }))}
+            options={FILTER_OPTIONS}
             value={filter}
             onChange={setFilter}
           />
-          {visibleNotes.length === 0 ? (
+          {visibleNotes.length === 0 && filter === 'favourites' && (
             <NoFavourites onShowAll={() => setFilter('all')} />
-          ) : (
+          )}
+          {visibleNotes.length === 0 && filter === 'checklists' && (
+            <EmptyState
+              icon="format-list-checks"
+              shape="square"
+              paletteName="amber"
+              title={t('notes.noChecklistsTitle')}
+              body={t('notes.noChecklistsBody')}
+              addLabel={t('notes.addChecklist')}
+              onAdd={addNote}
+            />
+          )}
+          {visibleNotes.length > 0 && (
             <FlashList
               data={visibleNotes}
               numColumns={2}

@@ -3,6 +3,10 @@ import {
   lineRule,
   textRule,
 } from '../../components/form/formRules';
+import {
+  convertItemsToText,
+  removeBlankItems,
+} from '../../core/notes/checklist';
 import type { RecordForm } from '../../hooks/useRecordEditor';
 import type { RecordFields } from '../../models/vaultRecord';
 
@@ -20,7 +24,8 @@ export const noteForm: RecordForm<'note', NoteValues> = {
   toFields: ({ title, mode, body, items }) => ({
     title: title.trim(),
     mode,
-    body,
-    items,
+    // A checklist's body mirrors its items, and keeps the text's layout.
+    body: mode === 'checklist' ? convertItemsToText(items, body) : body,
+    items: removeBlankItems(items),
   }),
 };

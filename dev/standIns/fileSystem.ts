@@ -10,6 +10,7 @@ import {
   writeFile,
 } from './disk';
 
+const PICK_CHUNK_LENGTH = 1024 * 1024;
 const TEMPORARY_DIRECTORY = '/temporary';
 const FREE_BYTE_COUNT = 32 * 1024 ** 3;
 
@@ -57,6 +58,17 @@ export const fileSystem: FileSystem = {
 /** Stores `bytes` as a picker does, and returns the path. */
 export async function writeTemporaryFile(bytes: Uint8Array): Promise<string> {
   const path = `${TEMPORARY_DIRECTORY}/${crypto.randomUUID()}`;
-  await writeFile(path, bytes);
+  // A read loads whole chunks, so one large chunk makes streaming quadratic.
+  await writeFile(path, bytes.subarray(0, PICK_CHUNK_LENGTH));
+  for (
+    let offset = PICK_CHUNK_LENGTH;
+    offset < bytes.length;
+    offset += PICK_CHUNK_LENGTH
+  ) {
+    await appendToFile(
+      path,
+      bytes.subarray(offset, offset + PICK_CHUNK_LENGTH),
+    );
+  }
   return path;
 }

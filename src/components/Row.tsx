@@ -20,6 +20,8 @@ export interface RowProps extends Pick<
   trailing?: ReactNode;
   /** A separate control after the row, such as an IconButton. */
   action?: ReactNode;
+  /** Replaces the title and subtitle, which then only label the row. */
+  content?: ReactNode;
   color?: ColorToken;
   /** Truncates the title and subtitle; set it for text that users typed. */
   numberOfLines?: number;
@@ -33,6 +35,7 @@ export function Row({
   value,
   icon,
   leading,
+  content,
   action,
   trailing = action ? null : (
     <Icon name="chevron-right" color="textSecondary" />
@@ -54,17 +57,25 @@ export function Row({
         {leading}
         {icon && <Icon name={icon} color={color} />}
         <View className="flex-1">
-          <Text variant="rowTitle" color={color} numberOfLines={numberOfLines}>
-            {title}
-          </Text>
-          {!!subtitle && (
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={numberOfLines}
-            >
-              {subtitle}
-            </Text>
+          {content ?? (
+            <>
+              <Text
+                variant="rowTitle"
+                color={color}
+                numberOfLines={numberOfLines}
+              >
+                {title}
+              </Text>
+              {!!subtitle && (
+                <Text
+                  variant="secondary"
+                  color="textSecondary"
+                  numberOfLines={numberOfLines}
+                >
+                  {subtitle}
+                </Text>
+              )}
+            </>
           )}
         </View>
         {!!value && (

@@ -1,5 +1,6 @@
 import type { Services } from '../device/services';
 import type { VaultId } from '../models/vaultId';
+import { reconcileReminders } from './reminders/reconcileReminders';
 import { createVaultSettingsStore } from './settings/settingsStore';
 
 /** Removes everything that an erased vault kept outside its directory. */
@@ -7,5 +8,7 @@ export async function removeVaultTraces(
   services: Services,
   vaultId: VaultId,
 ): Promise<void> {
+  // Not awaited: a scheduler that fails or hangs must not block a wipe.
+  void reconcileReminders(services, vaultId, []);
   await createVaultSettingsStore(services.settingsStorage, vaultId).remove();
 }

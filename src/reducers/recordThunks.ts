@@ -26,9 +26,12 @@ import type { VaultThunk } from './store';
 export function commitRecords({
   putRecords = [],
   deleteRecordIds = [],
+  isValidated = false,
 }: {
   putRecords?: VaultRecord[];
   deleteRecordIds?: string[];
+  /** Set by a restore, which validates its records in batches that yield. */
+  isValidated?: boolean;
 }): VaultThunk<Promise<void>> {
   return async (dispatch, getState, { session }) => {
     const state = getState();
@@ -43,7 +46,9 @@ export function commitRecords({
         );
       }
     }
-    putRecords.forEach(validateRecord);
+    if (!isValidated) {
+      putRecords.forEach(validateRecord);
+    }
 
     await session.commit({ putRecords, deleteRecordIds });
     if (session.signal.aborted) {

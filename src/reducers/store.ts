@@ -11,6 +11,7 @@ import type { Services } from '../device/services';
 import { draftsSlice } from './draftsSlice';
 import { importsSlice } from './importsSlice';
 import { recordsSlice } from './recordsSlice';
+import { remindersSlice } from './remindersSlice';
 import { settingsSlice } from './settingsSlice';
 
 export interface ThunkContext {
@@ -23,6 +24,7 @@ const sliceReducer = combineSlices(
   draftsSlice,
   settingsSlice,
   importsSlice,
+  remindersSlice,
 );
 
 export type VaultState = ReturnType<typeof sliceReducer>;

@@ -1,3 +1,5 @@
+import type { ComponentProps } from 'react';
+
 import type { PasscodeResult } from '../../core/vault/types';
 import { useLockout } from '../../hooks/useLockout';
 import { useVaultAccess } from '../../hooks/useVaultAccess';
@@ -9,7 +11,10 @@ import { getRefusalMessage } from './getRefusalMessage';
 import { PasscodeEntry } from './PasscodeEntry';
 import { usePasscodeInput } from './usePasscodeInput';
 
-interface VerifyPasscodeStepProps {
+interface VerifyPasscodeStepProps extends Pick<
+  ComponentProps<typeof PasscodeEntry>,
+  'accessoryKey' | 'hint' | 'isBusy'
+> {
   headerTitle: string;
   /** Says what follows the last digit. */
   body: string;
@@ -26,6 +31,7 @@ export function VerifyPasscodeStep({
   runOperation,
   onVerified,
   onLeave,
+  ...entryProps
 }: VerifyPasscodeStepProps) {
   const { manager } = useVaultAccess();
   const session = useVaultSession();
@@ -48,6 +54,7 @@ export function VerifyPasscodeStep({
     <Screen>
       <ScreenHeader title={headerTitle} onLeave={onLeave} />
       <PasscodeEntry
+        {...entryProps}
         input={input}
         title={t('passcode.verifyTitle')}
         body={body}

@@ -40,11 +40,14 @@ export const scenes: Scene[] = [
       await phone.openTab('Logins');
       await capture('empty');
       await phone.pressButton('Add a login');
-      await phone.pressButton('Save');
-      await capture('editor-nothing-entered');
+      await capture('editor');
       await phone.fillField('Website', 'https://mail.example.com/sign-in');
       await phone.pressButton('Generate a password');
       await capture('generator');
+      for (const name of [/^Upper/, /^Lower/, /^Symbols/]) {
+        await phone.press('switch', name);
+      }
+      await capture('generator-digits');
       await phone.pressButton('Use');
       await phone.fillField('Setup key or link', SECRET);
       await phone.pressButton(/^Code settings/);
@@ -54,6 +57,9 @@ export const scenes: Scene[] = [
       await phone.pressButton('Back');
       await phone.press('radio', 'API keys');
       await capture('empty-filter');
+      await addEntry(phone, /^Login, Website/);
+      await phone.pressButton('Save');
+      await capture('editor-nothing-entered');
     },
   },
   {
@@ -120,6 +126,8 @@ export const scenes: Scene[] = [
       await capture('api-detail');
       await phone.pressButton('Edit');
       await capture('api-editor');
+      await phone.pressButton('Show Secret');
+      await capture('api-editor-revealed');
     },
   },
 ];

@@ -1,10 +1,9 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 
 import { CopyButton } from '../../components/FieldButtons';
-import {
-  getRecordLabel,
-  RecordMarks,
-} from '../../components/record/RecordMarks';
+import { Icon } from '../../components/Icon';
+import { getRecordLabel } from '../../components/record/RecordMarks';
 import { Row } from '../../components/Row';
 import { getLoginSummary } from '../../core/logins/getLoginSummary';
 import { t } from '../../i18n';
@@ -42,11 +41,17 @@ export const LoginRow = memo(function LoginRow({
       title={title}
       subtitle={subtitle}
       numberOfLines={1}
-      leading={<LoginTile record={record} />}
-      // The section's heading already says that a row is pinned.
-      trailing={
-        <RecordMarks record={{ favourite: record.favourite, pinned: false }} />
+      leading={
+        <View>
+          <LoginTile record={record} />
+          {record.favourite && (
+            <View className="absolute -bottom-1 -right-1 rounded-full bg-surface p-0.5">
+              <Icon name="star" size={14} color="accentText" />
+            </View>
+          )}
+        </View>
       }
+      trailing={null}
       action={renderCopyAction(record, title)}
       onPress={() => onOpen(record.id)}
     />

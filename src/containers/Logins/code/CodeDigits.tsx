@@ -1,7 +1,8 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
-import { FONTS, type TextVariant } from '../../../styles/typography';
+import { FONTS } from '../../../styles/typography';
 
 /** A code is read in one piece, so it must not wrap at large text sizes. */
 const MAX_FONT_SCALE = 1.3;
@@ -19,12 +20,14 @@ export function spellCode(code: string): string {
 interface CodeDigitsProps {
   code: string;
   isExpiring: boolean;
-  variant: TextVariant;
+  variant: 'mono' | 'monoTitle';
 }
 
 export function CodeDigits({ code, isExpiring, variant }: CodeDigitsProps) {
   return (
-    <View className="flex-row gap-1.5">
+    <View
+      className={clsx('flex-row', variant === 'mono' ? 'gap-1.5' : 'gap-2.5')}
+    >
       {splitCode(code).map((digits, index) => (
         <Text
           key={index}

@@ -7,6 +7,7 @@ import { TextField } from '../../../components/form/TextField';
 import { Group } from '../../../components/Group';
 import { Text } from '../../../components/Text';
 import { useReveal } from '../../../hooks/useReveal';
+import { useToast } from '../../../hooks/useToast';
 import { t } from '../../../i18n';
 import { PasteRow } from './PasteRow';
 
@@ -14,6 +15,7 @@ import { PasteRow } from './PasteRow';
 export function SecretField() {
   const [{ value }, { touched, error }, helpers] = useField<string>('secret');
   const [isRevealed, setIsRevealed] = useReveal();
+  const { showToast } = useToast();
   const label = t('logins.api.secret');
   const frameProps = {
     label,
@@ -60,7 +62,11 @@ export function SecretField() {
       <Group>
         <PasteRow
           title={value === '' ? undefined : t('logins.api.replace')}
-          onPaste={text => void helpers.setValue(text)}
+          onPaste={text => {
+            void helpers.setValue(text);
+            // The mask looks the same before and after.
+            showToast(t('logins.api.pasted', { count: text.length }));
+          }}
         />
       </Group>
     </View>

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '../../../components/Text';
 import {
@@ -19,6 +20,10 @@ export function LengthRow({ length, onChange }: LengthRowProps) {
   const { colors } = useTheme();
   // The slider keeps its own position, and loops if `value` follows it.
   const [initialLength] = useState(length);
+  // Without this, the sheet's pan gesture takes over a drag on Android.
+  const sliderGesture = Gesture.Native()
+    .shouldActivateOnStart(true)
+    .disallowInterruption(true);
   const label = t('logins.generator.length');
 
   return (
@@ -26,21 +31,23 @@ export function LengthRow({ length, onChange }: LengthRowProps) {
       <Text aria-hidden variant="rowTitle">
         {label}
       </Text>
-      <Slider
-        aria-label={label}
-        aria-valuetext={String(length)}
-        tapToSeek
-        step={1}
-        minimumValue={MIN_PASSWORD_LENGTH}
-        maximumValue={MAX_PASSWORD_LENGTH}
-        value={initialLength}
-        onValueChange={value => value !== length && onChange(value)}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.accent}
-        thumbSize={26}
-        style={{ flex: 1, height: 44 }}
-      />
+      <GestureDetector gesture={sliderGesture}>
+        <Slider
+          aria-label={label}
+          aria-valuetext={String(length)}
+          tapToSeek
+          step={1}
+          minimumValue={MIN_PASSWORD_LENGTH}
+          maximumValue={MAX_PASSWORD_LENGTH}
+          value={initialLength}
+          onValueChange={value => value !== length && onChange(value)}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.accent}
+          thumbSize={26}
+          style={{ flex: 1, height: 44 }}
+        />
+      </GestureDetector>
       <Text variant="mono" className="min-w-5 text-right">
         {length}
       </Text>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { GroupItem } from '../../components/Group';
 import { SectionLabel } from '../../components/SectionLabel';
-import type { LoginListItem } from '../../core/logins/loginList';
+import { hasCode, type LoginListItem } from '../../core/logins/loginList';
 import { t } from '../../i18n';
 import { CodeClock } from './code/CodeClock';
 import { LoginRow } from './LoginRow';
@@ -18,9 +18,7 @@ interface LoginListProps {
 
 /** Rows with a code have a recycling pool of their own. */
 function getItemType(item: LoginListItem): string {
-  const hasCode =
-    item.type === 'row' && item.record.type === 'login' && !!item.record.totp;
-  return hasCode ? 'codeRow' : item.type;
+  return item.type === 'row' && hasCode(item.record) ? 'codeRow' : item.type;
 }
 
 export function LoginList({ items, unpinnedTitle }: LoginListProps) {

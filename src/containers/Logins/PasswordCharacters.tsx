@@ -17,7 +17,7 @@ interface PasswordCharactersProps {
   variant: TextVariant;
 }
 
-/** Colours a password's digits and symbols. Place it inside a Text. */
+/** Colours a password's digits and symbols. */
 export function PasswordCharacters({
   password,
   variant,

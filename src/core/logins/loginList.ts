@@ -1,11 +1,15 @@
 import type { LoginRecord } from '../../models/logins';
 
+export function hasCode(record: LoginRecord): boolean {
+  return record.type === 'login' && !!record.totp;
+}
+
 const FILTER_PREDICATES = {
   all: () => true,
   // A login that holds only a code belongs under Codes alone.
   passwords: record =>
     record.type === 'login' && (!!record.password || !record.totp),
-  codes: record => record.type === 'login' && !!record.totp,
+  codes: hasCode,
   apiKeys: record => record.type === 'apiCredential',
   favourites: record => record.favourite,
 } satisfies Record<string, (record: LoginRecord) => boolean>;

@@ -6,7 +6,7 @@ import {
 } from '../../models/logins';
 import { normalizeDigits } from '../text/normalizeDigits';
 import { normalizeBase32 } from './base32';
-import { splitOtpauthUri } from './splitOtpauthUri';
+import { decodePercentEscapes, splitOtpauthUri } from './splitOtpauthUri';
 
 const OPTION_NAMES = ['algorithm', 'digits', 'period'] as const;
 
@@ -46,9 +46,13 @@ const USUAL_SECRET_LENGTH = 16;
 /** White space, quotes and brackets that are selected along with the text. */
 const WRAPPING = /^[\s\p{Cf}"'`“”‘’<]+|[\s\p{Cf}"'`“”‘’>]+$/gu;
 const OTPAUTH_SCHEME = /(?:^|\s)(?:apple-)?otpauth:/i;
+/** A link that was copied out of another address's query. */
+const ESCAPED_URI = /^otpauth%3A.*/i;
 const SECRET_CAPTION = /^(?:secret|(?:secret |setup )?key)\s*(?::|=(?=\w))/i;
 /** Another URI scheme, a web or mail address, or JSON. */
 const OTHER_CONTENT = /^[a-z][a-z\d+.-]*:|\w\.[a-z]{2,}(?:[/?]|$)|^[{[]/i;
+/** Words after a link would otherwise read as further groups of its secret. */
+const SECRET_WITH_WORDS = /secret=[A-Z2-7=]+\s[^&=]*[a-z][^&=]*$/;
 /** The code that a service asks for, which can also be valid base32. */
 const ONE_TIME_CODE = /^\d{6,8}$/;
 
@@ -96,6 +100,9 @@ function parseOtpauthUri(textAfterScheme: string): TotpParseResult {
   if (type !== 'totp' || /^steam$/i.test(parameters.get('encoder') ?? '')) {
     return createFailure('unsupportedType');
   }
+  if (SECRET_WITH_WORDS.test(textAfterScheme)) {
+    return createFailure('invalidSecret');
+  }
   const result = parseBareSecret(parameters.get('secret') ?? '');
   if (!result.valid) {
     return result;
@@ -131,7 +138,9 @@ export function parseTotpText(input: string): TotpParseResult {
   if (input.length > MAX_LINE_LENGTH) {
     return createFailure('tooLong');
   }
-  const text = input.replace(WRAPPING, '');
+  const text = input
+    .replace(WRAPPING, '')
+    .replace(ESCAPED_URI, decodePercentEscapes);
   const [, uri, ...otherUris] = text.split(OTPAUTH_SCHEME);
   if (otherUris.length > 0) {
     return createFailure('multipleLinks');

@@ -8,7 +8,7 @@ export interface OtpauthParts {
 }
 
 /** Leaves a stray percent sign and a sequence that is not UTF-8 as they are. */
-function decodePercentEscapes(text: string): string {
+export function decodePercentEscapes(text: string): string {
   return text.replace(/(?:%[0-7][\da-f])+|(?:%[89a-f][\da-f])+/gi, escapes => {
     try {
       return decodeURIComponent(escapes);

@@ -35,6 +35,7 @@ test.each([
   ['wrapped over two lines', URI.replace('secret=XVUM', 'secret=XVUM\r\n')],
   ['with a fragment', `${URI}#setup`],
   ['with a byte order mark', `\ufeff${URI}\u200b`],
+  ['escaped as a whole', encodeURIComponent(URI)],
   ['with Apple’s scheme', `apple-${URI}`],
   ['with empty parameters', `${URI.replace('?', '?&')}&&`],
 ])('reads a link %s like the clean link', (_, text) => {
@@ -65,6 +66,11 @@ test.each([
   ['a secret shorter than a byte', 'A', 'invalidSecret'],
   ['a link without a query', 'otpauth://totp/alice', 'missingSecret'],
   ['a Steam link', `${URI}&encoder=steam`, 'unsupportedType'],
+  [
+    'words after a link’s secret',
+    `otpauth://totp/a?secret=${SECRET}\nThanks`,
+    'invalidSecret',
+  ],
   ['two links', `${URI}\n${URI}`, 'multipleLinks'],
   ['a Wi-Fi code', 'WIFI:T:WPA;S:Home;P:secret;;', 'notOtpauth'],
   ['an address without a scheme', 'www.example.com/2fa', 'notOtpauth'],

@@ -34,7 +34,7 @@ export const logins = {
       },
       codes: {
         title: 'One-time code',
-        hint: 'Scan a QR code or paste a key',
+        hint: 'Scan it or paste its key',
         emptyTitle: 'No codes yet',
         emptyBody:
           'Scan the QR code that a service shows when you turn on two-step sign-in.',

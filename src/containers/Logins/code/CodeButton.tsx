@@ -20,7 +20,7 @@ export function CodeButton({ totp, title }: { totp: Totp; title: string }) {
       role="button"
       aria-label={t('logins.code.copyFor', { title, code: spellCode(code) })}
       onPress={() => copyCode(totp)}
-      className="min-h-14 flex-row items-center gap-2.5 pl-1 pr-2 active:opacity-60"
+      className="min-h-touch flex-row items-center justify-between gap-2.5 pl-1 pr-2 active:opacity-60"
     >
       <CodeDigits
         code={code}

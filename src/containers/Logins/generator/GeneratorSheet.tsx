@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Group';
 import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
 import { ToggleRow } from '../../../components/ToggleRow';
 import {
   CHARACTER_CLASSES,
@@ -13,6 +12,7 @@ import {
   getPasswordStrength,
   getSelectedClasses,
 } from '../../../core/passwords/generatePassword';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useServices } from '../../../hooks/useServices';
 import { useSheetAction } from '../../../hooks/useSheetAction';
 import { useToast } from '../../../hooks/useToast';
@@ -39,6 +39,7 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps) {
   const { crypto } = useServices();
   const dispatch = useVaultDispatch();
   const { showToast, showError } = useToast();
+  const isCompact = useIsCompact();
   const closeWith = useSheetAction(onClose);
   const storedOptions = useVaultSelector(state => state.settings.generator);
   // A local copy, so that the options match the password if storing them fails.
@@ -58,14 +59,30 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps) {
     dispatch(updateSettings({ generator })).catch(showError);
   }
 
+  const confirmButton = (
+    <Button
+      label={t('logins.generator.use')}
+      onPress={() => closeWith(() => onUse(password))}
+    />
+  );
+
   return (
     <Sheet title={t('logins.generator.title')} onClose={onClose}>
       <View className="gap-1 rounded-group bg-surface px-4 pb-3 pt-2">
         <View className="-mr-2.5 flex-row items-center">
-          <View className="flex-1 py-2">
-            <Text variant="monoLarge">
-              <PasswordCharacters password={password} variant="monoLarge" />
-            </Text>
+          {/* Text would break lines at symbols, and change height on each draw. */}
+          <View
+            accessible
+            aria-label={password}
+            className="flex-1 flex-row flex-wrap py-2"
+          >
+            {[...password].map((character, index) => (
+              <PasswordCharacters
+                key={index}
+                password={character}
+                variant={isCompact ? 'mono' : 'monoLarge'}
+              />
+            ))}
           </View>
           <IconButton
             icon="refresh"
@@ -75,6 +92,8 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps) {
         </View>
         <StrengthMeter strength={getPasswordStrength(options)} />
       </View>
+      {/* A short window scrolls the options, and keeps the button in view. */}
+      {isCompact && confirmButton}
       <Group>
         <LengthRow
           length={options.length}
@@ -89,10 +108,7 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps) {
           />
         ))}
       </Group>
-      <Button
-        label={t('logins.generator.use')}
-        onPress={() => closeWith(() => onUse(password))}
-      />
+      {!isCompact && confirmButton}
     </Sheet>
   );
 }

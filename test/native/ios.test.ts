@@ -10,10 +10,10 @@ import {
   readText,
   readXml,
 } from './projectFiles';
-import { xcodeTargets } from './xcodeTargets';
+import { getXcodeTarget, xcodeTargets } from './xcodeTargets';
 
 const bundleId = appConfig.ios.bundleIdentifier;
-const appTarget = xcodeTargets.find(target => target.name === 'Clasp');
+const appTarget = getXcodeTarget('Clasp');
 const info = readPlist('ios/Clasp/Info.plist');
 
 const isMissing = filePath => !existsSync(path.join(projectRoot, filePath));

@@ -1,4 +1,5 @@
 import {
+  PBXCopyFilesBuildPhase,
   PBXNativeTarget,
   PBXResourcesBuildPhase,
   PBXSourcesBuildPhase,
@@ -22,9 +23,16 @@ function getFilePaths(
 }
 
 function describeTarget(target: PBXNativeTarget) {
-  const { name, buildConfigurationList } = target.props;
+  const { name, buildConfigurationList, buildPhases, dependencies } =
+    target.props;
+  const embedPhase = target.getBuildPhase(PBXCopyFilesBuildPhase);
   return {
     name,
+    buildPhaseNames: buildPhases.map(phase => phase.getDisplayName()),
+    dependencyNames: dependencies.map(({ props }) => props.target.props.name),
+    embeddedProducts: (embedPhase?.props.files ?? []).map(
+      ({ props }) => props.fileRef?.props.path,
+    ),
     sourcePaths: getFilePaths(target.getBuildPhase(PBXSourcesBuildPhase)),
     resourcePaths: getFilePaths(target.getBuildPhase(PBXResourcesBuildPhase)),
     configurations: buildConfigurationList.props.buildConfigurations.map(
@@ -40,3 +48,11 @@ function describeTarget(target: PBXNativeTarget) {
 export const xcodeTargets = project.rootObject.props.targets
   .filter(target => PBXNativeTarget.is(target))
   .map(describeTarget);
+
+export function getXcodeTarget(name: string) {
+  const target = xcodeTargets.find(candidate => candidate.name === name);
+  if (!target) {
+    throw new Error(`the Xcode project has no target with name ${name}`);
+  }
+  return target;
+}

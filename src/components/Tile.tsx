@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 
+import { getMonogram } from '../core/text/getMonogram';
 import { Icon, type IconName } from './Icon';
 import { PaletteSurface } from './PaletteSurface';
 import { Text } from './Text';
@@ -15,12 +16,6 @@ interface TileProps {
   icon?: IconName;
   name?: string;
   size?: keyof typeof SIZES;
-}
-
-function getMonogram(name: string): string {
-  const text = name.trim();
-  const character = /[\p{L}\p{N}]\p{M}*/u.exec(text)?.[0] ?? [...text][0];
-  return character?.toUpperCase() ?? '';
 }
 
 export function Tile({

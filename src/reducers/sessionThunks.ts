@@ -1,5 +1,6 @@
 import type { VaultRecord } from '../models/vaultRecord';
 import { loadDrafts, persistDrafts } from './draftsSlice';
+import { loadExtensions } from './extensionsSlice';
 import { recordsLoaded } from './recordsSlice';
 import { deleteUnreferencedFiles } from './recordThunks';
 import { loadSettings } from './settingsSlice';
@@ -12,6 +13,7 @@ export function loadVault(): VaultThunk<Promise<void>> {
       session.files.listFileIds(),
       dispatch(loadSettings()),
       dispatch(loadDrafts()),
+      dispatch(loadExtensions()),
     ]);
     dispatch(recordsLoaded(contents));
     // A damaged record may reference any file, so every file is kept for it.

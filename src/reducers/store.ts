@@ -9,6 +9,7 @@ import {
 import type { VaultSession } from '../core/vault/types';
 import type { Services } from '../device/services';
 import { draftsSlice } from './draftsSlice';
+import { extensionsSlice } from './extensionsSlice';
 import { importsSlice } from './importsSlice';
 import { recordsSlice } from './recordsSlice';
 import { remindersSlice } from './remindersSlice';
@@ -23,6 +24,7 @@ const sliceReducer = combineSlices(
   recordsSlice,
   draftsSlice,
   settingsSlice,
+  extensionsSlice,
   importsSlice,
   remindersSlice,
 );

@@ -31,6 +31,7 @@ export const deviceControls = {
   openLink(url: string): void {
     linkEvents.emit(url);
   },
+  /** As on a phone, the press arrives before the return to the foreground. */
   pressNotification(id: string): void {
     setDeviceState({
       pendingNotifications: getDeviceState().pendingNotifications.filter(
@@ -38,6 +39,7 @@ export const deviceControls = {
       ),
     });
     notificationPressEvents.emit(id);
+    deviceControls.bringToForeground();
   },
   restartApp(options: LaunchOptions = {}): void {
     restartApp(options);

@@ -23,6 +23,7 @@ export interface DeviceState {
   /** The text in front of the camera, with a newline between lines. */
   cameraText: string;
   isCameraFailing: boolean;
+  isSchedulerFailing: boolean;
   isDiskFull: boolean;
   isDeviceKeyUnreadable: boolean;
   brightness: number;
@@ -60,6 +61,7 @@ function loadDeviceState(): DeviceState {
     cameraCodeFormat: 'qr',
     cameraText: '',
     isCameraFailing: false,
+    isSchedulerFailing: false,
     isDiskFull: false,
     isDeviceKeyUnreadable: false,
     brightness: 0.5,

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { deviceControls } from '../device/deviceControls';
 import { getDeviceState, setDeviceState } from '../device/deviceState';
 import { clock, getClipboardText } from '../standIns/system';
-import { Readout, Section, TextField } from './controls';
+import { Readout, Section, StateCheckbox, TextField } from './controls';
 
 const MINUTE_MS = 60_000;
 const CLOCK_STEPS_MS = {
@@ -91,6 +91,7 @@ export function NotificationsSection() {
           </button>
         </div>
       ))}
+      <StateCheckbox label="Scheduling fails" name="isSchedulerFailing" />
     </Section>
   );
 }

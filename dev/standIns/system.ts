@@ -111,6 +111,9 @@ export const notifications: Notifications = {
   maxPendingCount: IOS_MAX_PENDING_COUNT,
   listPending: async () => listPendingNotifications(),
   async schedule(notification) {
+    if (getDeviceState().isSchedulerFailing) {
+      throw new Error('schedule refused: isSchedulerFailing is set');
+    }
     if (notification.fireAtMs <= clock.getTimeMs()) {
       throw new Error(`fireAtMs ${notification.fireAtMs} is in the past`);
     }

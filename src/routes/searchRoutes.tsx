@@ -1,3 +1,12 @@
+import { SearchScreen } from '../containers/Search/SearchScreen';
+import { VaultStack } from './vaultStack';
+
 export type SearchRouteParams = { Search: undefined };
 
-export const searchRoutes = <></>;
+export const searchRoutes = (
+  <VaultStack.Screen
+    name="Search"
+    component={SearchScreen}
+    options={{ animation: 'fade' }}
+  />
+);

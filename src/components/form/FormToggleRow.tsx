@@ -2,6 +2,7 @@ import { useField } from 'formik';
 
 import { useVaultSelector } from '../../hooks/useVaultStore';
 import { t } from '../../i18n';
+import { selectAreRemindersOn } from '../../reducers/reminderSelectors';
 import { ToggleRow, type ToggleRowProps } from '../ToggleRow';
 
 interface FormToggleRowProps extends Omit<ToggleRowProps, 'isOn' | 'onChange'> {
@@ -26,9 +27,7 @@ export function PinToggleRow() {
 }
 
 export function ReminderToggleRow() {
-  const remindersEnabled = useVaultSelector(
-    state => state.settings.remindersEnabled,
-  );
+  const remindersEnabled = useVaultSelector(selectAreRemindersOn);
   return (
     <FormToggleRow
       name="reminder"

@@ -59,6 +59,7 @@ export const scenes: Scene[] = [
         '山田 太郎 Wolfeschlegelsteinhausen',
       );
       await phone.fillField('Document number', '');
+      await phone.getByRole('textbox', 'Nationality').scrollIntoViewIfNeeded();
       await capture('editor-error');
       await phone.fillField('Document number', 'МЮ-1234567890-1234567890-4821');
       await phone.fillField('Expiry date: Day', '1/2/2020');

@@ -7,6 +7,7 @@ import { DirectoryEditorScreen } from '../containers/Files/DirectoryEditorScreen
 import { DirectoryScreen } from '../containers/Files/DirectoryScreen';
 import { FilePreviewScreen } from '../containers/Files/FilePreviewScreen';
 import { MoveItemScreen } from '../containers/Files/MoveItemScreen';
+import { RenameFileScreen } from '../containers/Files/RenameFileScreen';
 import { SLIDE_UP, VaultStack } from './vaultStack';
 
 export type DocumentRouteParams = {
@@ -21,6 +22,7 @@ export type DocumentRouteParams = {
   DirectoryEditor: { recordId?: string; parentId?: string | null };
   FilePreview: { recordId: string };
   MoveItem: { recordId: string };
+  RenameFile: { recordId: string };
 };
 
 export const documentRoutes = (
@@ -53,6 +55,7 @@ export const documentRoutes = (
         component={DirectoryEditorScreen}
       />
       <VaultStack.Screen name="MoveItem" component={MoveItemScreen} />
+      <VaultStack.Screen name="RenameFile" component={RenameFileScreen} />
     </VaultStack.Group>
   </>
 );

@@ -1,5 +1,9 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
 import { createPortal } from 'react-dom';
 
+import { toCalendarDate } from '../../../src/core/dates/calendarDate';
 import type {
   DatePickerProps,
   GradientProps,
@@ -34,25 +38,50 @@ export function PrivacyCover({ colorScheme }: PrivacyCoverProps) {
   );
 }
 
+const WHEELS = [
+  { label: 'Day', unit: 'date', pattern: 'd', first: 1, count: 31 },
+  { label: 'Month', unit: 'month', pattern: 'MMMM', first: 0, count: 12 },
+  { label: 'Year', unit: 'year', pattern: 'yyyy', first: 1900, count: 201 },
+] as const;
+
 /** Inline, like the iOS wheel, so it never calls `onDismiss`. */
 export function DatePicker({ value, colorScheme, onChange }: DatePickerProps) {
+  const date = parseISO(value);
+  const selected = {
+    date: date.getDate(),
+    month: date.getMonth(),
+    year: date.getFullYear(),
+  };
   return (
-    <input
-      type="date"
-      aria-label="Date picker"
-      max="9999-12-31"
-      defaultValue={value}
-      onChange={({ target }) => target.value && onChange(target.value)}
-      style={{
-        alignSelf: 'center',
-        margin: '24px 0',
-        padding: 12,
-        borderRadius: 12,
-        background: '#8882',
-        color: 'CanvasText',
-        font: '20px Manrope-SemiBold',
-        colorScheme,
-      }}
-    />
+    <div style={{ display: 'flex', gap: 8, marginTop: 12, colorScheme }}>
+      {WHEELS.map(({ label, unit, pattern, first, count }) => (
+        <select
+          key={unit}
+          aria-label={`${label} wheel`}
+          value={selected[unit]}
+          onChange={({ target }) =>
+            onChange(
+              toCalendarDate(set(date, { [unit]: Number(target.value) })),
+            )
+          }
+          style={{
+            flexGrow: 1,
+            padding: '12px 6px',
+            border: 0,
+            borderRadius: 12,
+            font: '16px Manrope-SemiBold',
+          }}
+        >
+          {Array.from({ length: count }, (_, index) => (
+            <option key={index} value={first + index}>
+              {format(
+                set(new Date(2000, 0), { [unit]: first + index }),
+                pattern,
+              )}
+            </option>
+          ))}
+        </select>
+      ))}
+    </div>
   );
 }

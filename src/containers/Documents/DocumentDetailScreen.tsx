@@ -4,7 +4,7 @@ import {
   MissingRecordScreen,
 } from '../../components/record/DetailScreen';
 import { FieldRow } from '../../components/record/FieldRow';
-import { RoundActions } from '../../components/RoundActions';
+import { RoundActions, type RoundAction } from '../../components/RoundActions';
 import { formatDate } from '../../core/dates/calendarDate';
 import {
   getDocumentTitle,
@@ -32,6 +32,13 @@ export function DocumentDetailScreen({
   if (!document) {
     return <MissingRecordScreen />;
   }
+  const fileIds = document.imageFileIds;
+  const imagesAction: RoundAction = {
+    icon: 'image-outline',
+    label: t('documents.images.section'),
+    onPress: () =>
+      navigation.navigate('DocumentImage', { fileIds, initialIndex: 0 }),
+  };
 
   return (
     <RevealAllContext value={isRevealed}>
@@ -41,7 +48,8 @@ export function DocumentDetailScreen({
           actions={[
             {
               icon: 'content-copy',
-              label: t('documents.copyNumber'),
+              label: t('documents.copy'),
+              accessibilityLabel: t('documents.copyNumber'),
               onPress: () => copy(document.number),
             },
             {
@@ -49,6 +57,7 @@ export function DocumentDetailScreen({
               label: t(isRevealed ? 'documents.hide' : 'documents.reveal'),
               onPress: () => setIsRevealed(!isRevealed),
             },
+            ...(fileIds.length > 0 ? [imagesAction] : []),
             {
               icon: 'pencil-outline',
               label: t('actions.edit'),
@@ -84,9 +93,7 @@ export function DocumentDetailScreen({
             );
           })}
         </Group>
-        {document.imageFileIds.length > 0 && (
-          <ImageGrid fileIds={document.imageFileIds} />
-        )}
+        {fileIds.length > 0 && <ImageGrid fileIds={fileIds} />}
       </DetailScreen>
     </RevealAllContext>
   );

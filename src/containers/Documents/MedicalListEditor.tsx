@@ -8,6 +8,7 @@ import { Input, type InputProps } from '../../components/form/Input';
 import { NEXT_KEY_PROPS } from '../../components/form/nextKeyProps';
 import { Group } from '../../components/Group';
 import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
 import type { EmergencyContact } from '../../models/documents';
@@ -16,19 +17,37 @@ import type { MEDICAL_LISTS } from './medicalForm';
 const MAX_ENTRY_COUNT = 100;
 const EMPTY_CONTACT: EmergencyContact = { name: '', relation: '', phone: '' };
 
-function EntryInput({ name, ...props }: InputProps & { name: string }) {
+interface EntryInputProps extends InputProps {
+  name: string;
+  /** Shown before the input, where an entry has several. */
+  caption?: string;
+}
+
+function EntryInput({ name, caption, ...props }: EntryInputProps) {
   const [{ value }, { touched, error }, helpers] = useField<string>(name);
   const showsError = touched && !!error;
   return (
     <View className={showsError ? 'pb-3' : 'pb-0'}>
-      <Input
-        {...NEXT_KEY_PROPS}
-        {...props}
-        value={value}
-        onChangeText={text => void helpers.setValue(text)}
-        onBlur={() => void helpers.setTouched(true)}
-        style={{ minHeight: 44 }}
-      />
+      <View className="flex-row items-center gap-2">
+        {!!caption && (
+          <Text
+            aria-hidden
+            variant="secondary"
+            color="textSecondary"
+            className="min-w-16"
+          >
+            {caption}
+          </Text>
+        )}
+        <Input
+          {...NEXT_KEY_PROPS}
+          {...props}
+          value={value}
+          onChangeText={text => void helpers.setValue(text)}
+          onBlur={() => void helpers.setTouched(true)}
+          style={{ flex: 1, minHeight: 44 }}
+        />
+      </View>
       {showsError && <FieldMessage error={error} />}
     </View>
   );
@@ -131,8 +150,8 @@ export function ContactsEditor() {
             key={field}
             name={`${path}.${field}`}
             aria-label={`${label}: ${t(`medical.contacts.${field}`)}`}
-            placeholder={t(`medical.contacts.${field}`)}
-            variant={field === 'name' ? 'rowTitle' : 'body'}
+            caption={t(`medical.contacts.${field}`)}
+            placeholder={t(`medical.contacts.placeholders.${field}`)}
             keyboardType={field === 'phone' ? 'phone-pad' : 'default'}
             autoCapitalize="words"
             autoCorrect={false}

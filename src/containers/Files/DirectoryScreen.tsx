@@ -36,12 +36,26 @@ export function DirectoryScreen({
     }
   });
 
-  // A screen lower in the stack can outlive its directory.
-  const isDeleted = !!directoryId && !tree.directoriesById.has(directoryId);
-  if (isDeleted && (!directory || !navigation.isFocused())) {
+  if (directoryId && !directory) {
     return <MissingRecordScreen />;
   }
   const contents = getContents(tree, directoryId);
+
+  function openAncestor(ancestorId: string | null) {
+    const openIds = navigation
+      .getState()
+      .routes.flatMap(({ name, params }) =>
+        name === 'Directory' && params && 'directoryId' in params
+          ? [params.directoryId]
+          : [],
+      );
+    // An ancestor that is not open takes the position of the first directory
+    // screen, so that Back never leads to one of its descendants.
+    if (!openIds.includes(ancestorId) && openIds.length > 1) {
+      navigation.pop(openIds.length - 1);
+    }
+    navigation.popTo('Directory', { directoryId: ancestorId });
+  }
 
   return (
     <Screen>
@@ -62,12 +76,7 @@ export function DirectoryScreen({
           />
         </View>
       </ScreenHeader>
-      {directory && (
-        <Breadcrumb
-          directory={directory}
-          onOpen={id => navigation.popTo('Directory', { directoryId: id })}
-        />
-      )}
+      {directory && <Breadcrumb directory={directory} onOpen={openAncestor} />}
       <View className="flex-1" style={{ paddingBottom: bottom }}>
         {countItems(contents) === 0 ? (
           <EmptyState

@@ -150,6 +150,18 @@ test('opens a favourite 50 levels deep, and its ancestor from the breadcrumb', a
   ).toBeTruthy();
 });
 
+test('goes back to the tab from an ancestor that the breadcrumb opened', async () => {
+  await openDocuments([buildDirectory('A'), buildDirectory('B', 'A')]);
+  await pressButton('A, 1 item');
+  await pressButton('B, Empty');
+  await press('link', 'Files');
+  await screen.findByRole('button', { name: 'Add to Files' });
+  await pressButton('Back');
+  expect(
+    await screen.findByRole('button', { name: 'Add to Documents' }),
+  ).toBeTruthy();
+});
+
 test('renders only the visible part of 5,000 files', async () => {
   await openDocuments(
     Array.from({ length: 5000 }, (_, index) =>

@@ -9,7 +9,6 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { useServices } from '../../hooks/useServices';
-import { ColorSchemeContext } from '../../hooks/useTheme';
 import { t } from '../../i18n';
 import { getPaletteIndex } from '../../styles/palettes';
 import { PreviewFailure } from './PreviewFailure';
@@ -99,14 +98,12 @@ export function PdfViewer({ uri }: { uri: string }) {
       />
       {pageCount > 0 && (
         <View
-          className="absolute mb-4 self-center rounded-full bg-black/75 px-4 py-2"
+          className="absolute mb-4 self-center rounded-full bg-text px-4 py-2"
           style={{ bottom, pointerEvents: 'none' }}
         >
-          <ColorSchemeContext value="dark">
-            <Text variant="secondaryStrong">
-              {t('files.preview.page', { pageNumber, pageCount })}
-            </Text>
-          </ColorSchemeContext>
+          <Text variant="secondaryStrong" color="background">
+            {t('files.preview.page', { pageNumber, pageCount })}
+          </Text>
         </View>
       )}
     </View>

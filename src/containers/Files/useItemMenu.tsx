@@ -12,7 +12,6 @@ import type { DirectoryItem } from '../../models/files';
 import { selectDirectoryTree } from '../../reducers/directorySelectors';
 import { deleteItem } from '../../reducers/directoryThunks';
 import { updateRecord } from '../../reducers/recordThunks';
-import { RenameFileSheet } from './RenameFileSheet';
 
 interface ItemSheetProps {
   item: DirectoryItem;
@@ -21,10 +20,9 @@ interface ItemSheetProps {
 
 function ItemActionSheet({
   item,
-  onRenameFile,
   onDelete,
   onClose,
-}: ItemSheetProps & { onRenameFile(): void; onDelete(): void }) {
+}: ItemSheetProps & { onDelete(): void }) {
   const navigation = useNavigation();
   const dispatch = useVaultDispatch();
   const { showError } = useToast();
@@ -48,7 +46,7 @@ function ItemActionSheet({
       icon: 'pencil-outline',
       onPress:
         item.type === 'file'
-          ? onRenameFile
+          ? () => navigation.navigate('RenameFile', { recordId })
           : () => navigation.navigate('DirectoryEditor', { recordId }),
     },
     {
@@ -101,27 +99,19 @@ function DeleteItemSheet({
 export function useItemMenu(onDeleted?: (item: DirectoryItem) => void) {
   const [state, setState] = useState<{
     item: DirectoryItem;
-    sheet: 'actions' | 'rename' | 'delete';
+    sheet: 'actions' | 'delete';
   } | null>(null);
 
   function renderSheet({ item, sheet }: NonNullable<typeof state>) {
     const props = { item, onClose: () => setState(null) };
-    switch (sheet) {
-      case 'actions':
-        return (
-          <ItemActionSheet
-            {...props}
-            onRenameFile={() => setState({ item, sheet: 'rename' })}
-            onDelete={() => setState({ item, sheet: 'delete' })}
-          />
-        );
-      case 'rename':
-        return <RenameFileSheet {...props} />;
-      case 'delete':
-        return (
-          <DeleteItemSheet {...props} onDeleted={() => onDeleted?.(item)} />
-        );
-    }
+    return sheet === 'actions' ? (
+      <ItemActionSheet
+        {...props}
+        onDelete={() => setState({ item, sheet: 'delete' })}
+      />
+    ) : (
+      <DeleteItemSheet {...props} onDeleted={() => onDeleted?.(item)} />
+    );
   }
 
   return {

@@ -40,6 +40,7 @@ export const documents = {
     dateInFuture: 'This date is in the future.',
     expiryBeforeIssue: 'This is before the issue date.',
     expiryInPast: 'This document has expired.',
+    copy: 'Copy',
     copyNumber: 'Copy number',
     reveal: 'Reveal',
     hide: 'Hide',

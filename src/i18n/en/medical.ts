@@ -34,6 +34,11 @@ export const medical = {
     name: 'Name',
     relation: 'Relation',
     phone: 'Phone',
+    placeholders: {
+      name: 'Full name',
+      relation: 'Partner, parent…',
+      phone: 'Number to call',
+    },
     invalidPhone: 'Enter one phone number, in digits.',
     call: 'Call {{name}}',
     callFailed: 'This device can’t make calls.',

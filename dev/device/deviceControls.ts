@@ -1,3 +1,4 @@
+import { enqueueSnapshotTask } from '../../src/core/snapshots/snapshotPublisher';
 import { invalidateAutofillKey } from '../standIns/extensions';
 import { linkEvents, notificationPressEvents } from '../standIns/system';
 import { createBootState, getDeviceState, setDeviceState } from './deviceState';
@@ -28,6 +29,7 @@ export const deviceControls = {
     setDeviceState({ timeOffsetMs: timeMs - Date.now() });
   },
   invalidateAutofillKey,
+  waitForSnapshots: () => enqueueSnapshotTask(async () => undefined),
   openLink(url: string): void {
     linkEvents.emit(url);
   },

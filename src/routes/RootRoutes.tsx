@@ -47,8 +47,9 @@ export function RootRoutes() {
   useReminderPresses(recordRequestState[1]);
   return (
     <RecordRequestContext value={recordRequestState}>
-      <AccessRoutes state={state} />
-      <WidgetLinkHandler />
+      <WidgetLinkHandler>
+        <AccessRoutes state={state} />
+      </WidgetLinkHandler>
       {/* The biometric prompt makes iOS inactive; it must not blur the keypad. */}
       {state.status !== 'locked' && <AppSwitcherCover />}
     </RecordRequestContext>

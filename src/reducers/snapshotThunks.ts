@@ -1,0 +1,115 @@
+import {
+  createSnapshotPublisher,
+  enqueueSnapshotTask,
+} from '../core/snapshots/snapshotPublisher';
+import { createWidgetSnapshot } from '../core/snapshots/widgetSnapshot';
+import type { SnapshotKind } from '../device/extensions';
+import type { Login } from '../models/logins';
+import type { WidgetChoice } from '../models/widgets';
+import { updateExtensions } from './extensionsSlice';
+import { createRecordsSelector } from './recordSelectors';
+import { updateSettings } from './settingsSlice';
+import type { ThunkContext, VaultState, VaultThunk } from './store';
+import { selectChosenCards } from './widgetSelectors';
+
+type Publisher = ReturnType<typeof createSnapshotPublisher>;
+
+const selectLogins = createRecordsSelector(['login']);
+
+/** Null while AutoFill is off. */
+export function selectAutofillLogins(state: VaultState): Login[] | null {
+  return state.settings.autofillEnabled ? selectLogins(state) : null;
+}
+
+/**
+ * Queues `task`, which must read the store before its first `await`. A lock
+ * empties the store, and that must not be published as an empty vault.
+ */
+function runSnapshotTask(
+  { services, session }: ThunkContext,
+  kind: SnapshotKind,
+  task: (publisher: Publisher) => Promise<void>,
+): Promise<void> {
+  return enqueueSnapshotTask(async () => {
+    if (!session.signal.aborted) {
+      await task(createSnapshotPublisher(services, session, kind));
+    }
+  });
+}
+
+export function syncWidgetSnapshot(): VaultThunk<Promise<void>> {
+  return (_, getState, context) =>
+    runSnapshotTask(context, 'widgets', async publisher => {
+      const chosenCards = selectChosenCards(getState());
+      if (chosenCards.length === 0) {
+        return publisher.remove();
+      }
+      if (!(await publisher.hasUsableKey())) {
+        await publisher.createKey();
+      }
+      await publisher.publish(await createWidgetSnapshot(chosenCards));
+    });
+}
+
+export function syncAutofillSnapshot(): VaultThunk<Promise<void>> {
+  return (dispatch, getState, context) =>
+    runSnapshotTask(context, 'autofill', async publisher => {
+      const logins = selectAutofillLogins(getState());
+      if (!logins) {
+        return publisher.remove();
+      }
+      if (!(await publisher.hasUsableKey())) {
+        // A new key would open to whoever enrolled, so only the owner makes one.
+        await publisher.remove();
+        await dispatch(updateExtensions({ wasAutofillInvalidated: true }));
+        return dispatch(updateSettings({ autofillEnabled: false }));
+      }
+      // The suffix list and the IDNA tables are loaded on first use.
+      const { createAutofillSnapshot } =
+        await import('../core/snapshots/autofillSnapshot');
+      await publisher.publish(createAutofillSnapshot(logins));
+    });
+}
+
+/** The setting changes only once the key is stored or the snapshot is gone. */
+export function setAutofillEnabled(
+  isEnabled: boolean,
+): VaultThunk<Promise<void>> {
+  return (dispatch, _, context) =>
+    runSnapshotTask(context, 'autofill', async publisher => {
+      if (isEnabled) {
+        await publisher.createKey();
+        await dispatch(updateExtensions({ wasAutofillInvalidated: false }));
+      } else {
+        await publisher.remove();
+      }
+      await dispatch(updateSettings({ autofillEnabled: isEnabled }));
+    });
+}
+
+/** Adds `choice`, or puts it in the position of `replacedRecordId`'s. */
+export function saveWidgetChoice(
+  choice: WidgetChoice,
+  replacedRecordId?: string,
+): VaultThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const choices = getState().extensions.widgetChoices;
+    const widgetChoices = replacedRecordId
+      ? choices.map(other =>
+          other.recordId === replacedRecordId ? choice : other,
+        )
+      : [...choices, choice];
+    return dispatch(updateExtensions({ widgetChoices }));
+  };
+}
+
+export function removeWidgetChoice(
+  recordId: string,
+): VaultThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const widgetChoices = getState().extensions.widgetChoices.filter(
+      choice => choice.recordId !== recordId,
+    );
+    return dispatch(updateExtensions({ widgetChoices }));
+  };
+}

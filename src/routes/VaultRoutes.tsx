@@ -4,6 +4,7 @@ import { useOpenRequestedRecord } from '../hooks/useRecordRequest';
 import { useReminderSync } from '../hooks/useReminderSync';
 import { useSnapshotSync } from '../hooks/useSnapshotSync';
 import { useVaultStore } from '../hooks/useVaultStore';
+import { useOpenRequestedWidgetSettings } from '../hooks/useWidgetSettingsRequest';
 import type { StartRoute } from '../reducers/vaultAccess';
 import { backupRoutes } from './backupRoutes';
 import { documentRoutes } from './documentRoutes';
@@ -22,6 +23,7 @@ function VaultEffects() {
   useReminderSync();
   useSnapshotSync();
   useOpenRequestedRecord();
+  useOpenRequestedWidgetSettings();
   return null;
 }
 

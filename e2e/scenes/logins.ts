@@ -4,9 +4,9 @@ import type { Scene } from '../support/scene';
 const SECRET = 'PTO5733BFIEG3JEWUMG5RIXI3JWUP2Z2';
 const PERIOD_START_MS = Date.UTC(2027, 0, 10, 9, 41);
 
-async function setRemainingSeconds(phone: Phone, seconds: number) {
-  await phone.controlDevice('setTime', PERIOD_START_MS - seconds * 1000);
-  await phone.getByRole('timer', `${seconds - 1} seconds left`).waitFor();
+async function advanceToLastSeconds(phone: Phone) {
+  await phone.controlDevice('setTime', PERIOD_START_MS - 6000);
+  await phone.getByRole('timer', /^[1-5] seconds? left$/).waitFor();
 }
 
 async function addEntry(phone: Phone, name: RegExp) {
@@ -23,11 +23,11 @@ export const scenes: Scene[] = [
       await phone.pressButton(/^Mail,/);
       await phone.pressButton('Show Password');
       await capture('detail');
-      await setRemainingSeconds(phone, 6);
+      await advanceToLastSeconds(phone);
       await capture('detail-last-seconds');
       await phone.pressButton('Back');
       await phone.press('radio', 'Codes');
-      await setRemainingSeconds(phone, 6);
+      await advanceToLastSeconds(phone);
       await capture('codes-last-seconds');
       await phone.pressButton('Add to your logins');
       await capture('add-menu');

@@ -1,6 +1,5 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useEncryptedImage } from '../../hooks/useEncryptedImage';
 import { ColorSchemeContext } from '../../hooks/useTheme';
@@ -8,17 +7,8 @@ import { getPalette } from '../../styles/palettes';
 import { CARD_ASPECT_RATIO, CardLineArt } from '../CardLineArt';
 import { PaletteSurface } from '../PaletteSurface';
 
-// Pairs of offset and opacity. At 0.55, white text reaches 4.5:1 on any photo.
-const SCRIM_STOPS = [
-  [0, 0.65],
-  [0.18, 0.55],
-  [0.42, 0.2],
-  [0.66, 0.55],
-  [1, 0.65],
-] as const;
-
+/** At 55%, the scrim gives white text a contrast of 4.5 on any photo. */
 function CardArt({ uri }: { uri: string }) {
-  const gradientId = useId();
   return (
     <View
       aria-hidden
@@ -30,21 +20,7 @@ function CardArt({ uri }: { uri: string }) {
         resizeMode="cover"
         style={StyleSheet.absoluteFill}
       />
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            {SCRIM_STOPS.map(([offset, opacity]) => (
-              <Stop
-                key={offset}
-                offset={offset}
-                stopColor="black"
-                stopOpacity={opacity}
-              />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <View className="flex-1 bg-black/55" />
     </View>
   );
 }

@@ -30,7 +30,6 @@ export const scenes: Scene[] = [
       await phone.pressButton('Edit medical card');
       await capture('medical-editor');
       await phone.fillField('Contact 1: Phone', 'ask at reception');
-      await phone.getByRole('textbox', 'Provider').scrollIntoViewIfNeeded();
       await capture('medical-contacts');
     },
   },

@@ -121,12 +121,12 @@ export const scenes: Scene[] = [
     name: 'importing',
     async run(phone, capture) {
       await openHomeDirectory(phone);
-      // Files from the page itself, since Playwright passes at most 50 MB.
       await phone.pressButton('Add to Home');
       const [chooser] = await Promise.all([
         phone.page.waitForEvent('filechooser'),
         phone.pressButton(/^Import files/),
       ]);
+      // The page creates the files, since Playwright passes at most 50 MB.
       await chooser.element().evaluate(
         (input: HTMLInputElement, { header, sizes }) => {
           const transfer = new DataTransfer();

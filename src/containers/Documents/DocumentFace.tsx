@@ -76,11 +76,11 @@ export function DocumentTile({
         className="min-h-32 grow gap-0.5 rounded-group p-3.5"
       >
         <CardLineArt />
-        <View className="flex-row items-start justify-between pb-3">
+        <View className="grow flex-row items-start justify-between pb-3">
           <Icon name={DOCUMENT_ICONS[document.documentType]} size={26} />
           <RecordMarks record={document} />
         </View>
-        <Text variant="button" numberOfLines={1}>
+        <Text variant="button" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="caption" numberOfLines={1}>

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GroupItem } from '../../components/Group';
-import { Notice } from '../../components/Notice';
 import { SectionLabel } from '../../components/SectionLabel';
+import { Text } from '../../components/Text';
 import type { SearchResult } from '../../core/search/createSearchIndex';
 import type { SearchEntry } from '../../core/search/searchEntry';
 import { t } from '../../i18n';
@@ -41,9 +41,15 @@ export function ResultList({ result }: { result: SearchResult }) {
       keyExtractor={entry => entry.record.id}
       renderItem={renderItem}
       ListHeaderComponent={
-        <View className={isApproximate ? 'pb-3 pt-1' : 'pb-0 pt-2'}>
+        <View className="pt-2">
           {isApproximate && (
-            <Notice tone="info" message={t('search.similar')} />
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              className="px-1 pb-3"
+            >
+              {t('search.similar')}
+            </Text>
           )}
         </View>
       }

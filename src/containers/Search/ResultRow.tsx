@@ -49,7 +49,7 @@ export function ResultRow({ entry, result }: ResultRowProps) {
             <HighlightedText
               variant="secondary"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={detail.some(segment => segment.isMatch) ? 2 : 1}
               segments={detail}
             />
           )}

@@ -80,9 +80,7 @@ test('says when the results match only with a typo', async () => {
 test('says when nothing matches', async () => {
   await renderSearch('zeppelin');
 
-  expect(
-    await screen.findByText(/Nothing matches “zeppelin”/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('No results')).toBeOnTheScreen();
 });
 
 test('clearing the query returns to the prompt', async () => {

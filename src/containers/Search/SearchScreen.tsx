@@ -60,7 +60,7 @@ function SearchBody({ query, result }: SearchBodyProps) {
       <MessageView
         icon="magnify-remove-outline"
         title={t('search.noResultsTitle')}
-        body={t('search.noResultsBody', { query: result.query.trim() })}
+        body={t('search.noResultsBody')}
       />
     );
   }

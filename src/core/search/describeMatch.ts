@@ -1,6 +1,7 @@
 import type { SearchResult } from './createSearchIndex';
 import { foldSearchText } from './foldSearchText';
 import { highlightText, type TextSegment } from './highlightText';
+import type { SearchTerm } from './parseQuery';
 import { containsTerm, type FieldChunk, type SearchEntry } from './searchEntry';
 import { createTypoMatcher } from './typoMatcher';
 
@@ -11,6 +12,12 @@ const DETAIL_VISIBLE_LENGTH = 18;
 export interface MatchDescription {
   title: TextSegment[];
   detail: TextSegment[];
+}
+
+function listSpellings(terms: SearchTerm[]): string[] {
+  return terms.flatMap(({ text, ungroupedText }) =>
+    ungroupedText === null ? [text] : [text, ungroupedText],
+  );
 }
 
 function listMisspeltWords(entry: SearchEntry, terms: string[]): string[] {
@@ -43,22 +50,19 @@ export function describeMatch(
   subtitle: string,
   { terms, isApproximate }: Pick<SearchResult, 'terms' | 'isApproximate'>,
 ): MatchDescription {
-  const texts = terms.map(term => term.text);
+  const texts = listSpellings(terms);
   const words = isApproximate
     ? [...texts, ...listMisspeltWords(entry, texts)]
     : texts;
   const shownText = `${entry.foldedTitle}\n${foldSearchText(subtitle)}`;
-  const unshownTerms = terms.filter(term => !shownText.includes(term.text));
+  const unshownTerms = terms.filter(term => !containsTerm(shownText, term));
   const chunk = entry.chunks.find(chunk =>
-    unshownTerms.some(term => containsTerm(chunk, term)),
+    unshownTerms.some(term => containsTerm(chunk.foldedText, term)),
   );
   return {
     title: highlightText(entry.title, words, TITLE_VISIBLE_LENGTH),
     detail: chunk
-      ? highlightChunk(
-          chunk,
-          unshownTerms.map(term => term.text),
-        )
+      ? highlightChunk(chunk, listSpellings(unshownTerms))
       : highlightText(subtitle, words, DETAIL_VISIBLE_LENGTH),
   };
 }

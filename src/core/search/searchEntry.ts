@@ -3,7 +3,7 @@ import { foldSearchText } from './foldSearchText';
 import { getSearchContent, type SearchField } from './getSearchContent';
 import { MAX_QUERY_LENGTH, type SearchTerm } from './parseQuery';
 
-const CHUNK_LENGTH = 2_000;
+const CHUNK_LENGTH = 800;
 const TABS = ['Wallet', 'Logins', 'Documents', 'Notes'] as const;
 
 type Tab = (typeof TABS)[number];
@@ -25,20 +25,16 @@ const TABS_BY_TYPE: Record<RecordType, Tab> = {
 /** Each tab has a pinned and an unpinned group. */
 export const GROUP_COUNT = TABS.length * 2;
 
-interface SearchText {
-  foldedText: string;
-  /** The part of `foldedText` in which numbers have no grouping. */
-  aliasText: string;
-}
-
 /** A field, or part of a long one, so that highlighting reads little text. */
-export interface FieldChunk extends SearchText {
+export interface FieldChunk {
   label?: string;
   text: string;
+  /** Includes the field's aliases. */
+  foldedText: string;
 }
 
-/** One record, folded once. `foldedText` has the title, then every chunk. */
-export interface SearchEntry extends SearchText {
+/** One record, folded once. */
+export interface SearchEntry {
   record: VaultRecord;
   tab: Tab;
   groupIndex: number;
@@ -47,20 +43,21 @@ export interface SearchEntry extends SearchText {
   foldedTitle: string;
   /** The text in which a typo is forgiven. */
   foldedNames: string;
+  /** The title, then every chunk. */
+  foldedText: string;
   chunks: FieldChunk[];
 }
 
 /** Chunks overlap by the longest query, so every match is whole in one. */
 function splitField({ label, text, aliases = [] }: SearchField): FieldChunk[] {
-  const aliasText = aliases.join('\n');
   const chunks: FieldChunk[] = [];
   for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
     const chunkText = text.slice(
       start,
       start + CHUNK_LENGTH + MAX_QUERY_LENGTH,
     );
-    const foldedText = `${foldSearchText(chunkText)}\n${aliasText}`;
-    chunks.push({ label, text: chunkText, foldedText, aliasText });
+    const foldedText = [foldSearchText(chunkText), ...aliases].join('\n');
+    chunks.push({ label, text: chunkText, foldedText });
   }
   return chunks;
 }
@@ -81,18 +78,13 @@ export function createSearchEntry(record: VaultRecord): SearchEntry {
     foldedText: [foldedTitle, ...chunks.map(chunk => chunk.foldedText)].join(
       '\n',
     ),
-    aliasText: chunks.map(chunk => chunk.aliasText).join('\n'),
     chunks,
   };
 }
 
-export function containsTerm(
-  searchText: SearchText,
-  term: SearchTerm,
-): boolean {
+export function containsTerm(foldedText: string, term: SearchTerm): boolean {
   return (
-    searchText.foldedText.includes(term.text) ||
-    (term.ungroupedText !== null &&
-      searchText.aliasText.includes(term.ungroupedText))
+    foldedText.includes(term.text) ||
+    (term.ungroupedText !== null && foldedText.includes(term.ungroupedText))
   );
 }

@@ -8,7 +8,7 @@ export const search = {
     loading: 'Searching',
     noResultsTitle: 'No results',
     noResultsBody:
-      'Nothing matches “{{query}}”. Check the spelling or try fewer words.',
+      'Nothing in your vault matches. Check the spelling or try fewer words.',
     similar: 'No exact match. These look similar.',
     resultCount_one: '1 result',
     resultCount_other: '{{count, number}} results',

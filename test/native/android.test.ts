@@ -1,4 +1,10 @@
-import path from 'node:path';
+import {
+  findClassSource,
+  findResourceIds,
+  getElements,
+  getKotlinReferences,
+  getXmlReferences,
+} from './androidResources';
 import {
   appConfig,
   findFiles,
@@ -22,14 +28,9 @@ const applicationId = appConfig.android.package;
 const appGradle = readText('android/app/build.gradle');
 const manifest = readManifest('main');
 const [application] = getElements(manifest, 'application');
-const ownXmlPaths = findFiles('{android/app,modules/*/android}/src/**/*.xml');
 
 function readManifest(sourceSet) {
   return readXml(`${SOURCE_SETS}/${sourceSet}/AndroidManifest.xml`);
-}
-
-function getElements(parent, tagName) {
-  return Array.from(parent.getElementsByTagName(tagName));
 }
 
 function getPermissions(manifests, { isRemoved }) {
@@ -39,15 +40,6 @@ function getPermissions(manifests, { isRemoved }) {
       node => (node.getAttribute('tools:node') === 'remove') === isRemoved,
     )
     .map(node => node.getAttribute('android:name'));
-}
-
-/** Returns `type/name` for each resource that the XML file defines. */
-function getResourceIds(filePath) {
-  const [type] = path.basename(path.dirname(filePath)).split('-');
-  if (type !== 'values') return [`${type}/${path.parse(filePath).name}`];
-  return getElements(readXml(filePath).documentElement, '*').map(
-    node => `${node.tagName}/${node.getAttribute('name')}`,
-  );
 }
 
 describe('identity', () => {
@@ -145,35 +137,65 @@ describe('privacy', () => {
   });
 });
 
-describe('references', () => {
-  const resourceIds = findFiles(
-    '{android/app,modules/*/android}/src/main/res/*/*',
-  ).flatMap(getResourceIds);
+const projects = findFiles('{android/app,modules/*/android}/build.gradle').map(
+  gradlePath => gradlePath.replace('/build.gradle', ''),
+);
 
-  const classNames = ['application', 'activity', 'service', 'receiver']
-    .flatMap(tagName => getElements(manifest, tagName))
-    .map(node => node.getAttribute('android:name'))
-    .map(name => (name.startsWith('.') ? applicationId + name : name));
+// Each project's R class holds only its own resources.
+describe.each(projects)('references in %s', project => {
+  const gradle = readText(`${project}/build.gradle`);
+  const [, namespace] = /namespace ["'](.+)["']/.exec(gradle);
+  const kotlinPaths = findFiles(`${project}/src/main/java/**/*.kt`);
+  const resourceIds = findResourceIds(project);
 
-  test.each(classNames)('manifest class %s exists', className => {
-    const [sourcePath] = findFiles(
-      `{android/app,modules/*/android}/src/main/java/${className.replaceAll('.', '/')}.kt`,
-    );
-    expect(readText(sourcePath)).toContain(
-      `class ${className.split('.').pop()}`,
-    );
+  test('each class in the manifest exists', () => {
+    const projectManifest = readXml(`${project}/src/main/AndroidManifest.xml`);
+    const classNames = ['application', 'activity', 'service', 'receiver']
+      .flatMap(tagName => getElements(projectManifest, tagName))
+      .map(node => node.getAttribute('android:name'))
+      .filter(Boolean)
+      .map(name => (name.startsWith('.') ? namespace + name : name));
+    expect(classNames.filter(name => !findClassSource(name))).toEqual([]);
   });
 
-  test.each(ownXmlPaths)('%s uses only defined resources', filePath => {
-    const xml = readXml(filePath).toString();
-    // Names that start with abc_ belong to AppCompat.
-    const references =
-      xml.match(/(?<=[">]@)(?!id\/)\w+\/(?!abc_)[\w.]+/g) ?? [];
+  test('XML uses only defined resources', () => {
+    const references = findFiles(`${project}/src/**/*.xml`).flatMap(
+      getXmlReferences,
+    );
     expect(references.filter(id => !resourceIds.includes(id))).toEqual([]);
   });
 
+  test('Kotlin uses only defined resources', () => {
+    const references = kotlinPaths.flatMap(getKotlinReferences);
+    expect(references.filter(id => !resourceIds.includes(id))).toEqual([]);
+  });
+
+  test('a file outside the namespace imports the R that it uses', () => {
+    const sources = kotlinPaths
+      .filter(filePath => getKotlinReferences(filePath).length > 0)
+      .map(readText)
+      .filter(source => !source.startsWith(`package ${namespace}\n`));
+    expect(
+      sources.filter(source => !source.includes(`import ${namespace}.R\n`)),
+    ).toEqual([]);
+  });
+
+  test("each file's package is its directory", () => {
+    const directoryPackages = kotlinPaths.map(filePath =>
+      /java\/(.+)\//.exec(filePath)[1].replaceAll('/', '.'),
+    );
+    const declaredPackages = kotlinPaths.map(
+      filePath => /^package (.+)/.exec(readText(filePath))[1],
+    );
+    expect(declaredPackages).toEqual(directoryPackages);
+  });
+});
+
+describe('assets', () => {
   test('defines the small icon of reminders', () => {
-    expect(resourceIds).toContain('drawable/ic_notification');
+    expect(findResourceIds('android/app')).toContain(
+      'drawable/ic_notification',
+    );
   });
 
   test('packages assets/fonts', () => {

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
+import { SetupRestoreScreen } from '../containers/Backup/SetupRestoreScreen';
 import { FaultScreen } from '../containers/Lock/FaultScreen';
 import { LockScreen } from '../containers/Lock/LockScreen';
 import { CreatePasscodeScreen } from '../containers/Onboarding/CreatePasscodeScreen';
@@ -17,6 +18,7 @@ type LockedRouteParams = {
   CreatePasscode: undefined;
   Lock: undefined;
   Fault: undefined;
+  SetupRestore: undefined;
 };
 
 export type LockedScreenProps<Name extends keyof LockedRouteParams> =
@@ -64,7 +66,27 @@ export function LockedRoutes({ vaultStatus }: { vaultStatus: VaultStatus }) {
         )}
         {state.status === 'fault' && (
           <Stack.Screen name="Fault">
-            {() => <FaultScreen fault={state.fault} onRetry={refreshStatus} />}
+            {({ navigation }) => (
+              <FaultScreen
+                fault={state.fault}
+                onRetry={refreshStatus}
+                onRestore={() => navigation.navigate('SetupRestore')}
+              />
+            )}
+          </Stack.Screen>
+        )}
+        {state.status !== 'locked' && (
+          <Stack.Screen name="SetupRestore" navigationKey={state.status}>
+            {({ navigation }) => (
+              <SetupRestoreScreen
+                mustErase={state.status === 'fault'}
+                onFault={fault => {
+                  navigation.goBack();
+                  setAttemptFault(fault);
+                }}
+                onLeave={navigation.goBack}
+              />
+            )}
           </Stack.Screen>
         )}
       </Stack.Navigator>

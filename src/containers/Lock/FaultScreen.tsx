@@ -24,9 +24,10 @@ interface FaultScreenProps {
   fault: VaultFault;
   /** Reads the vault's status again. */
   onRetry(): Promise<void>;
+  onRestore(): void;
 }
 
-export function FaultScreen({ fault, onRetry }: FaultScreenProps) {
+export function FaultScreen({ fault, onRetry, onRestore }: FaultScreenProps) {
   const { manager, getState } = useVaultAccess();
   const { showToast, showError } = useToast();
   const { isBusy, runExclusively } = useExclusiveAction();
@@ -59,11 +60,18 @@ export function FaultScreen({ fault, onRetry }: FaultScreenProps) {
           onPress={() => void runExclusively(retryVault)}
         />
         {canStartOver && (
-          <Button
-            label={t('fault.startOver')}
-            variant="plain"
-            onPress={() => setIsConfirming(true)}
-          />
+          <>
+            <Button
+              label={t('restore.title')}
+              variant="secondary"
+              onPress={onRestore}
+            />
+            <Button
+              label={t('fault.startOver')}
+              variant="plain"
+              onPress={() => setIsConfirming(true)}
+            />
+          </>
         )}
       </Footer>
       {isConfirming && (

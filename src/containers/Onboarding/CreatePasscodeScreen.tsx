@@ -1,19 +1,26 @@
 import { getRefusalMessage } from '../../components/passcode/getRefusalMessage';
 import { NewPasscodeStep } from '../../components/passcode/NewPasscodeStep';
-import type { FaultResult } from '../../core/vault/types';
+import type { FaultResult, VaultSession } from '../../core/vault/types';
 import { readBiometricKind } from '../../hooks/useBiometrics';
 import { useDeviceSettings } from '../../hooks/useDeviceSettings';
 import { useServices } from '../../hooks/useServices';
 import { useVaultAccess } from '../../hooks/useVaultAccess';
 import { t } from '../../i18n';
+import type { StartRoute } from '../../reducers/vaultAccess';
 import { getBiometricOfferRoutes } from './BiometricOfferScreen';
 
 interface CreatePasscodeScreenProps {
+  /** Runs once the passcode is confirmed, before the vault is created. */
+  prepareStorage?(): Promise<void>;
+  /** Returns the screens that come first in the new vault. */
+  getStartRoutes?(session: VaultSession): StartRoute[];
   onFault(result: FaultResult): void;
   onLeave(): void;
 }
 
 export function CreatePasscodeScreen({
+  prepareStorage,
+  getStartRoutes,
   onFault,
   onLeave,
 }: CreatePasscodeScreenProps) {
@@ -22,6 +29,7 @@ export function CreatePasscodeScreen({
   const { deviceSettings, updateDeviceSettings } = useDeviceSettings();
 
   async function createVault(passcode: string) {
+    await prepareStorage?.();
     // Every wipe and start-over, even an interrupted one, passes through here
     // before the lock screen can show the erased vault's biometric button.
     if (deviceSettings.biometricsEnabled) {
@@ -31,10 +39,10 @@ export function CreatePasscodeScreen({
     const result = await manager.setUp(passcode);
     switch (result.status) {
       case 'success':
-        await openVault(
-          result.session,
-          getBiometricOfferRoutes(biometricKind, 'offer'),
-        );
+        await openVault(result.session, [
+          ...getBiometricOfferRoutes(biometricKind, 'offer'),
+          ...(getStartRoutes?.(result.session) ?? []),
+        ]);
         return null;
       case 'passcodeInUse':
         return getRefusalMessage(result);

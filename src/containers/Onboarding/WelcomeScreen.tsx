@@ -57,6 +57,11 @@ export function WelcomeScreen({ navigation }: LockedScreenProps<'Welcome'>) {
           label={t('onboarding.create')}
           onPress={() => navigation.navigate('CreatePasscode')}
         />
+        <Button
+          label={t('restore.title')}
+          variant="plain"
+          onPress={() => navigation.navigate('SetupRestore')}
+        />
       </Footer>
     </Screen>
   );

@@ -4,8 +4,9 @@ import type { ByteReader } from './types';
 export function createFileReader(
   fileSystem: FileSystem,
   path: string,
+  startOffset = 0,
 ): ByteReader {
-  let offset = 0;
+  let offset = startOffset;
   return async byteCount => {
     const bytes = await fileSystem.readBytes(path, offset, byteCount);
     offset += bytes.length;

@@ -5,7 +5,7 @@ import {
 } from '../../device/crypto';
 import { concatBytes } from '../bytes';
 import { DamagedFileError, throwIfAborted } from '../errors';
-import type { ByteReader, TransferOptions } from './types';
+import type { ByteReader, ByteWriter, TransferOptions } from './types';
 
 // Every chunk but the last holds exactly CHUNK_LENGTH bytes. The last is
 // shorter, and empty when the stream's length is a multiple of CHUNK_LENGTH.
@@ -23,8 +23,6 @@ export interface StreamCipher {
   associatedDataPrefix: Uint8Array;
 }
 
-type ByteWriter = (bytes: Uint8Array) => Promise<void>;
-
 function getChunkAssociatedData(
   prefix: Uint8Array,
   chunkIndex: number,
@@ -36,15 +34,51 @@ function getChunkAssociatedData(
   return concatBytes([prefix, new Uint8Array(suffix.buffer)]);
 }
 
+/** Returns the function that seals one stream's chunks, in order. */
+export function createChunkEncryptor(cipher: StreamCipher) {
+  const { crypto, key, associatedDataPrefix } = cipher;
+  let nextChunkIndex = 0;
+  return (chunk: Uint8Array): Promise<Uint8Array> => {
+    const isLast = chunk.length < CHUNK_LENGTH;
+    return crypto.encrypt(
+      key,
+      chunk,
+      getChunkAssociatedData(associatedDataPrefix, nextChunkIndex++, isLast),
+    );
+  };
+}
+
+/** Reverses `createChunkEncryptor`. It rejects with DamagedFileError. */
+export function createChunkDecryptor(cipher: StreamCipher) {
+  const { crypto, key, associatedDataPrefix } = cipher;
+  let nextChunkIndex = 0;
+  return async (sealed: Uint8Array): Promise<Uint8Array> => {
+    const chunkIndex = nextChunkIndex++;
+    const isLast = sealed.length < SEALED_CHUNK_LENGTH;
+    const chunk = await crypto.decrypt(
+      key,
+      sealed,
+      getChunkAssociatedData(associatedDataPrefix, chunkIndex, isLast),
+    );
+    if (!chunk) {
+      throw new DamagedFileError(
+        `chunkIndex ${chunkIndex} failed authentication`,
+      );
+    }
+    return chunk;
+  };
+}
+
 /** Returns the number of plaintext bytes, which `onProgress` counts too. */
 export async function encryptStream(
-  { crypto, key, associatedDataPrefix }: StreamCipher,
+  cipher: StreamCipher,
   readPlaintext: ByteReader,
   writeSealed: ByteWriter,
   { signal, onProgress }: TransferOptions = {},
 ): Promise<number> {
+  const encryptChunk = createChunkEncryptor(cipher);
   let byteCount = 0;
-  for (let chunkIndex = 0, isLast = false; !isLast; chunkIndex++) {
+  for (let isLast = false; !isLast;) {
     const chunk = await readPlaintext(CHUNK_LENGTH);
     throwIfAborted(signal);
     if (chunk.length > CHUNK_LENGTH) {
@@ -53,13 +87,7 @@ export async function encryptStream(
       );
     }
     isLast = chunk.length < CHUNK_LENGTH;
-    await writeSealed(
-      await crypto.encrypt(
-        key,
-        chunk,
-        getChunkAssociatedData(associatedDataPrefix, chunkIndex, isLast),
-      ),
-    );
+    await writeSealed(await encryptChunk(chunk));
     byteCount += chunk.length;
     onProgress?.(byteCount);
   }
@@ -71,26 +99,17 @@ export async function encryptStream(
  * only when this resolves; it rejects with DamagedFileError otherwise.
  */
 export async function decryptStream(
-  { crypto, key, associatedDataPrefix }: StreamCipher,
+  cipher: StreamCipher,
   readSealed: ByteReader,
   writePlaintext: ByteWriter,
   { signal, onProgress }: TransferOptions = {},
 ): Promise<void> {
+  const decryptChunk = createChunkDecryptor(cipher);
   let byteCount = 0;
-  for (let chunkIndex = 0, isLast = false; !isLast; chunkIndex++) {
-    const sealed = await readSealed(SEALED_CHUNK_LENGTH);
-    isLast = sealed.length < SEALED_CHUNK_LENGTH;
-    const chunk = await crypto.decrypt(
-      key,
-      sealed,
-      getChunkAssociatedData(associatedDataPrefix, chunkIndex, isLast),
-    );
+  for (let isLast = false; !isLast;) {
+    const chunk = await decryptChunk(await readSealed(SEALED_CHUNK_LENGTH));
     throwIfAborted(signal);
-    if (!chunk) {
-      throw new DamagedFileError(
-        `chunkIndex ${chunkIndex} failed authentication`,
-      );
-    }
+    isLast = chunk.length < CHUNK_LENGTH;
     if (chunk.length > 0) {
       await writePlaintext(chunk);
     }

@@ -4,6 +4,8 @@
  */
 export type ByteReader = (byteCount: number) => Promise<Uint8Array>;
 
+export type ByteWriter = (bytes: Uint8Array) => Promise<void>;
+
 export interface TransferOptions {
   signal?: AbortSignal;
   onProgress?(transferredByteCount: number): void;

@@ -1,8 +1,9 @@
-import type { BiometricPrompt } from '../../device/keyStore';
 import type { StorageServices } from '../../device/services';
 import { VAULT_IDS, type VaultId } from '../../models/vaultId';
 import { createTaskQueue } from '../createTaskQueue';
 import { CancelledError } from '../errors';
+import { areBytesEqual } from '../areBytesEqual';
+import { UNAVAILABLE, withBiometricKey } from './biometricAttempt';
 import { catchFault } from './faults';
 import {
   initializeInstall,
@@ -37,7 +38,6 @@ import type {
 import { isMainDataKey } from './vaultStorage';
 
 const SUCCESS = { status: 'success' } as const;
-const UNAVAILABLE = { status: 'unavailable' } as const;
 
 function assertPasscodeFormat(passcode: string) {
   if (!/^\d{6}$/.test(passcode)) {
@@ -142,22 +142,14 @@ export function createVaultManager(
     return startSession('main', Uint8Array.from(key));
   }
 
-  async function unlockWithBiometrics(
-    context: SlotContext,
-    prompt: BiometricPrompt,
-  ) {
-    if (context.header.setupVaultId) {
-      return UNAVAILABLE;
-    }
-    if (getVisibleLockoutSeconds(context) > 0) {
-      return createRejection(context);
-    }
-    const result = await keyStore
-      .readBiometricKey(prompt)
-      .catch(() => UNAVAILABLE);
-    return result.status === 'success'
-      ? zeroKeyAfter(result.key, unlockWithKey(context, result.key))
-      : result;
+  async function verifyKey(session: VaultSession, key: Uint8Array) {
+    const { dataKey } = requireOpenVault(session);
+    // A second connection to the open database could find it busy.
+    const isCurrent =
+      session.vaultId === 'main'
+        ? areBytesEqual(key, dataKey)
+        : await isMainDataKey(services, key);
+    return isCurrent ? SUCCESS : UNAVAILABLE;
   }
 
   async function setUp(context: SlotContext, passcode: string) {
@@ -196,7 +188,16 @@ export function createVaultManager(
 
     unlockWithBiometrics: prompt =>
       runOperation(() =>
-        withContext(context => unlockWithBiometrics(context, prompt)),
+        withContext(context =>
+          withBiometricKey(context, prompt, key => unlockWithKey(context, key)),
+        ),
+      ),
+
+    verifyBiometrics: (session, prompt) =>
+      runOperation(() =>
+        withContext(context =>
+          withBiometricKey(context, prompt, key => verifyKey(session, key)),
+        ),
       ),
 
     verifyPasscode: (session, passcode) =>

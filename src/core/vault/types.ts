@@ -74,6 +74,14 @@ export interface VaultManager {
     session: VaultSession,
     passcode: string,
   ): Promise<PasscodeResult>;
+  /**
+   * Checks, in either vault, a biometric that was enrolled when the biometric
+   * key was stored. It opens no vault and resets no counter.
+   */
+  verifyBiometrics(
+    session: VaultSession,
+    prompt: BiometricPrompt,
+  ): Promise<PasscodeResult | { status: BiometricFailure }>;
   changePasscode(
     session: VaultSession,
     passcode: string,

@@ -1,0 +1,141 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildEveryRecord,
+  createBackupFile,
+} from '../../../test/backup/backupHarness';
+import { pickBackup, submitPassphrase } from '../../../test/backup/backupSteps';
+import { PDF_BYTES } from '../../../test/builders/buildDocuments';
+import { listPlaintextFiles } from '../../../test/support/listPlaintextFiles';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  renderLockedApp,
+  renderUnlockedApp,
+  restartApp,
+} from '../../../test/support/renderApp';
+import {
+  choosePasscode,
+  NEW_PASSCODE,
+} from '../../../test/support/securitySteps';
+import { readStoredVault } from '../../../test/support/setUpVault';
+
+let bytes: Uint8Array;
+
+beforeAll(async () => {
+  bytes = await createBackupFile(buildEveryRecord);
+});
+
+async function pickInSettings(file = bytes) {
+  const services = await renderUnlockedApp();
+  await openTab('Settings');
+  await pickBackup(services, file);
+  return services;
+}
+
+async function confirmAfterFault() {
+  const services = await renderLockedApp();
+  services.keyStore.isDeviceSecretUnreadable = true;
+  await restartApp(services);
+  await pickBackup(services, bytes);
+  services.faults.reset();
+  await submitPassphrase();
+  await pressButton('Continue');
+  await pressButton('Erase and restore');
+  return services;
+}
+
+test('shows what the backup holds before it writes anything', async () => {
+  const services = await pickInSettings();
+  services.faults.reset();
+  await submitPassphrase();
+
+  expect(await screen.findByLabelText('Wallet: 4')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Added: 12')).toBeOnTheScreen();
+  expect(services.faults.writeCount).toBe(0);
+});
+
+test('restored items appear in their tabs', async () => {
+  await pickInSettings();
+  await submitPassphrase();
+  await pressButton('Restore');
+  await pressButton('Done');
+  await openTab('Notes');
+
+  expect(await screen.findByText('Züge 🚆')).toBeOnTheScreen();
+});
+
+test('a wrong passphrase can be corrected', async () => {
+  await pickInSettings();
+  await submitPassphrase('not the passphrase');
+  await screen.findByText(/doesn’t open this backup/);
+  await submitPassphrase();
+
+  expect(await screen.findByText('It holds 12 items.')).toBeOnTheScreen();
+});
+
+test('another kind of file is refused, and its copy removed', async () => {
+  const services = await pickInSettings(PDF_BYTES);
+
+  expect(await screen.findByText(/isn’t a Clasp backup/)).toBeOnTheScreen();
+  await waitFor(() => expect(listPlaintextFiles(services)).toEqual([]));
+});
+
+test('a truncated backup is refused before the preview', async () => {
+  await pickInSettings(bytes.subarray(0, -1));
+  await submitPassphrase();
+
+  expect(await screen.findByText(/is incomplete/)).toBeOnTheScreen();
+});
+
+test('a restore that lacked space can be tried again', async () => {
+  const services = await pickInSettings();
+  await submitPassphrase();
+  services.faults.isDiskFull = true;
+  await pressButton('Restore');
+  await screen.findByText(/out of space/);
+  services.faults.isDiskFull = false;
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+});
+
+test('onboarding restores into a vault with a new passcode', async () => {
+  const services = await renderApp();
+  await pickBackup(services, bytes);
+  await submitPassphrase();
+  await pressButton('Continue');
+  await choosePasscode(NEW_PASSCODE);
+  await pressButton('Done');
+  await pressButton('Not now');
+
+  const { records, fileIds } = await readStoredVault(services, NEW_PASSCODE);
+  expect([records.length, fileIds.length]).toEqual([12, 5]);
+  expect(listPlaintextFiles(services)).toEqual([]);
+});
+
+test('an unreadable vault is not erased before the new passcode is chosen', async () => {
+  const services = await confirmAfterFault();
+  await screen.findByText('Choose a passcode');
+
+  expect(services.faults.writeCount).toBe(0);
+});
+
+test('an unreadable vault is not erased when the backup would not fit', async () => {
+  const services = await confirmAfterFault();
+  services.faults.isDiskFull = true;
+  await choosePasscode(NEW_PASSCODE);
+
+  expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
+  expect(services.faults.writeCount).toBe(0);
+});
+
+test('a backup replaces a vault whose key is unreadable', async () => {
+  const services = await confirmAfterFault();
+  await choosePasscode(NEW_PASSCODE);
+  await screen.findByText('Backup restored');
+
+  const { records } = await readStoredVault(services, NEW_PASSCODE);
+  expect(records).toHaveLength(12);
+});

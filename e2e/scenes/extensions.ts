@@ -45,6 +45,29 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'long-text',
+    vault: 'empty',
+    async run(phone, capture) {
+      await openSetting(phone, 'Widgets');
+      await phone.pressButton('Choose a bank card');
+      await phone.pressButton('Add a payment card');
+      await phone.fillField('Card number', '6205500000000000004');
+      await phone.fillField('Expires', '08/39');
+      await phone.fillField('Security code', '123');
+      await phone.fillField(
+        'Name',
+        'Household bills and summer holiday savings',
+      );
+      await phone.pressButton('Save');
+      await phone.getByRole('button', 'Edit').waitFor();
+      await phone.pressButton('Back');
+      await phone.press('radio', 'Full number');
+      await capture('long-editor');
+      await phone.pressButton('Save');
+      await capture('long-widgets');
+    },
+  },
+  {
     name: 'autofill',
     async run(phone, capture) {
       await openSetting(phone, /^AutoFill/);

@@ -73,6 +73,8 @@ function BankCardPreview(props: {
   );
   const number = fullNumber ?? maskedNumber;
   const isSmall = family === 'small';
+  // A small widget has room for two groups of digits on each line.
+  const isWrapped = isSmall && !!fullNumber;
   const isNarrow = useWidgetSize(family).width < LARGE_NUMBER_MIN_WIDTH;
   return (
     <WidgetFrame
@@ -89,12 +91,15 @@ function BankCardPreview(props: {
       <View>
         <CardText
           variant={fullNumber && isNarrow ? 'mono' : 'monoLarge'}
-          numberOfLines={2}
+          numberOfLines={3}
           allowFontScaling={false}
+          className={clsx(isWrapped && 'w-28')}
         >
           {number}
         </CardText>
-        {isSmall && <CardText variant="secondary">{network}</CardText>}
+        {isSmall && !isWrapped && (
+          <CardText variant="secondary">{network}</CardText>
+        )}
       </View>
     </WidgetFrame>
   );

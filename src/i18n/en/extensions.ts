@@ -36,7 +36,7 @@ export const extensions = {
     steps: {
       ios: {
         hold: 'Touch and hold your Home Screen, then tap Edit or +. For the Lock Screen, hold it and tap Customise.',
-        add: 'Find Clasp among the widgets and pick a size.',
+        add: 'Find Clasp and pick a size.',
         choose:
           'Touch and hold the new widget, tap Edit Widget and pick its card.',
       },
@@ -58,7 +58,7 @@ export const extensions = {
     pending: {
       value: 'Finish set-up',
       title: 'One more step',
-      body: 'Choose Clasp for AutoFill in your phone’s settings.',
+      body: 'Open your phone’s AutoFill settings and choose Clasp there.',
     },
     on: {
       value: 'On',

@@ -26,6 +26,7 @@ export const scenes: Scene[] = [
     async run(phone, capture) {
       await phone.openTab('Settings');
       await phone.press('switch', 'Unlock with Face ID');
+      await phone.enterPasscode(MAIN_PASSCODE);
       await phone.page.getByRole('switch', { checked: true }).waitFor();
       await phone.lock();
       await phone.enterPasscode(WRONG_PASSCODE.slice(0, 4));
@@ -81,6 +82,9 @@ export const scenes: Scene[] = [
     async run(phone, capture) {
       await phone.openTab('Settings');
       await phone.press('switch', 'Unlock with fingerprint');
+      await capture('enable-biometrics');
+      await phone.enterPasscode(MAIN_PASSCODE);
+      await phone.waitForText(/can now unlock/);
       await capture('settings');
       await phone.pressButton(/^Auto-lock/);
       await capture('auto-lock');

@@ -7,6 +7,7 @@ import {
   press,
   pressButton,
 } from './renderApp';
+import { MAIN_PASSCODE } from './setUpVault';
 
 export const WRONG_PASSCODE = '000000';
 export const NEW_PASSCODE = '246802';
@@ -33,9 +34,15 @@ export async function triggerLockout() {
   await screen.findByText('Too many attempts');
 }
 
-export async function setBiometricsSwitch(isOn: boolean) {
+export async function setBiometricsSwitch(
+  isOn: boolean,
+  passcode = MAIN_PASSCODE,
+) {
   await openTab('Settings');
   await press('switch', 'Unlock with Face ID');
+  if (isOn) {
+    await enterPasscode(passcode);
+  }
   await screen.findByRole('switch', {
     name: 'Unlock with Face ID',
     checked: isOn,

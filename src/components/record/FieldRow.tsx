@@ -34,7 +34,7 @@ export function FieldRow({
   const spokenValue = typeof display === 'string' ? display : value;
 
   return (
-    <View className="flex-row items-center pr-1.5">
+    <View className="flex-row items-start pr-1.5">
       <Pressable
         role="button"
         aria-label={
@@ -50,14 +50,16 @@ export function FieldRow({
           {isMasked ? mask : display}
         </Text>
       </Pressable>
-      {isSecret && (
-        <RevealButton
-          label={label}
-          isRevealed={isRevealed}
-          onChange={setIsRevealed}
-        />
-      )}
-      <CopyButton label={label} text={value} />
+      <View className="flex-row pt-2">
+        {isSecret && (
+          <RevealButton
+            label={label}
+            isRevealed={isRevealed}
+            onChange={setIsRevealed}
+          />
+        )}
+        <CopyButton label={label} text={value} />
+      </View>
     </View>
   );
 }

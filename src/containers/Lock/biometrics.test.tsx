@@ -2,8 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
+  enterPasscode,
   lockApp,
   openTab,
+  press,
   pressButton,
   renderUnlockedApp,
   suspendApp,
@@ -13,6 +15,7 @@ import {
   findHome,
   setBiometricsSwitch,
   triggerLockout,
+  WRONG_PASSCODE,
 } from '../../../test/support/securitySteps';
 import {
   DECOY_PASSCODE,
@@ -156,4 +159,14 @@ test('the switch is disabled until a biometric is enrolled', async () => {
   expect(
     await screen.findByRole('switch', { name: /phone’s settings first/ }),
   ).toBeDisabled();
+});
+
+test('a wrong passcode does not turn biometrics on', async () => {
+  const { keyStore } = await renderUnlockedApp();
+  await openTab('Settings');
+  await press('switch', BUTTON_NAME);
+  await enterPasscode(WRONG_PASSCODE);
+
+  await screen.findByText(/not your passcode/);
+  expect(keyStore.biometricKey).toBeNull();
 });

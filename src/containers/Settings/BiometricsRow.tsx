@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { describeBiometric } from '../../components/BiometricIcon';
 import { ToggleRow } from '../../components/ToggleRow';
 import {
@@ -5,7 +7,6 @@ import {
   useSetBiometricsEnabled,
 } from '../../hooks/useBiometrics';
 import { useDeviceSettings } from '../../hooks/useDeviceSettings';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
 
@@ -13,7 +14,7 @@ export function BiometricsRow() {
   const { biometricsEnabled } = useDeviceSettings().deviceSettings;
   const kind = useBiometricKind();
   const setBiometricsEnabled = useSetBiometricsEnabled();
-  const { runExclusively } = useExclusiveAction();
+  const navigation = useNavigation();
   const { showError } = useToast();
   const { name, icon } = describeBiometric(kind);
 
@@ -25,7 +26,9 @@ export function BiometricsRow() {
       disabled={!kind && !biometricsEnabled}
       isOn={biometricsEnabled}
       onChange={isOn =>
-        void runExclusively(() => setBiometricsEnabled(isOn).catch(showError))
+        isOn
+          ? navigation.navigate('EnableBiometrics')
+          : setBiometricsEnabled(false).catch(showError)
       }
     />
   );

@@ -70,7 +70,7 @@ test('Settings, the decoy screen and the lock screen are the same in every vault
   async function renderScreens(hasDecoy: boolean, passcode: string) {
     await renderLockedApp({ hasDecoy });
     await unlockApp(passcode);
-    await setBiometricsSwitch(true);
+    await setBiometricsSwitch(true, passcode);
     const settings = serializeScreen();
     await pressButton('Decoy passcode');
     const decoy = serializeScreen();

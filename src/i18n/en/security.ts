@@ -43,6 +43,8 @@ export const security = {
       none: 'biometrics',
     },
     unlock: 'Unlock with {{name}}',
+    verifyBody: 'Then {{name}} can open this vault too.',
+    enabled: 'You can now unlock with {{name}}.',
     promptTitle: 'Unlock Clasp',
     promptCancel: 'Use passcode',
     cancelled: 'Use your passcode, or try {{name}} again.',

@@ -4,10 +4,20 @@ import 'react-native-get-random-values';
 import './global.css';
 
 import { createElement } from 'react';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 
 import { App } from './src/App';
 import { createNativeServices } from './src/device/native/createNativeServices';
 
 const services = createNativeServices();
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(
+    SafeAreaProvider,
+    { initialMetrics: initialWindowMetrics },
+    createElement(App, { services }),
+  ),
+);

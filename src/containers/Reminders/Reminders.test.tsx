@@ -135,7 +135,19 @@ test('a revoked permission turns the toggle off and shows the link', async () =>
   expect(screen.getByRole('switch', { name: TOGGLE_NAME })).not.toBeChecked();
 });
 
-test('reminders return with a revoked permission', async () => {
+test('an item’s toggle says that reminders are off after a revoked permission', async () => {
+  const services = await renderWithReminders();
+  await setPermissionWhileAway(services, 'denied');
+  await openTab('Documents');
+  await pressButton(/^Passport/);
+  await pressButton('Edit');
+
+  expect(
+    await screen.findByText('Expiry reminders are off in Settings.'),
+  ).toBeOnTheScreen();
+});
+
+test('reminders return when the permission does', async () => {
   const services = await renderWithReminders();
   await setPermissionWhileAway(services, 'denied');
   await waitForPendingCount(services, 0);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GroupItem } from '../../components/Group';
+import { ListCell } from '../../components/ListCell';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import type { SearchResult } from '../../core/search/createSearchIndex';
@@ -40,6 +41,7 @@ export function ResultList({ result }: { result: SearchResult }) {
       data={entries}
       keyExtractor={entry => entry.record.id}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <View className="pt-2">
           {isApproximate && (

@@ -47,11 +47,8 @@ export function WidgetForm({
   const [{ card, display }, setValues] = useState(initialValues);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const initialCard = initialValues.card;
-  // On a short screen the warning sits above Save, or it would scroll out of view.
-  const isCompact = useIsCompact();
-  const warning = display === 'full' && (
-    <Notice tone="warning" message={t('widgets.fullNumberWarning')} />
-  );
+  // On a short screen the warning would otherwise appear below the fold.
+  const isDisplayFirst = useIsCompact() && card.type === 'paymentCard';
 
   function commitAndLeave(change: VaultThunk<Promise<void>>) {
     void runExclusively(() =>
@@ -73,17 +70,17 @@ export function WidgetForm({
     }
   }
 
+  const cardGroup = (
+    <Group title={t('widgets.cardSection')}>
+      <CardPickerRow cards={cards} selectedCard={card} onChange={selectCard} />
+    </Group>
+  );
+
   return (
     <>
       <ScrollContent hasFooter>
         <WidgetPreview family="medium" card={card} display={display} />
-        <Group title={t('widgets.cardSection')}>
-          <CardPickerRow
-            cards={cards}
-            selectedCard={card}
-            onChange={selectCard}
-          />
-        </Group>
+        {!isDisplayFirst && cardGroup}
         {card.type === 'paymentCard' ? (
           <Group title={t('widgets.showSection')}>
             {WIDGET_DISPLAYS.map(option => (
@@ -98,7 +95,10 @@ export function WidgetForm({
         ) : (
           <Notice tone="info" message={t('widgets.barcodeNotice')} />
         )}
-        {!isCompact && warning}
+        {display === 'full' && (
+          <Notice tone="warning" message={t('widgets.fullNumberWarning')} />
+        )}
+        {isDisplayFirst && cardGroup}
         {isStored && (
           <Group>
             <Row
@@ -112,7 +112,6 @@ export function WidgetForm({
         )}
       </ScrollContent>
       <Footer>
-        {isCompact && warning}
         <Button
           label={t('actions.save')}
           isBusy={isBusy}

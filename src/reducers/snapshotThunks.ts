@@ -65,8 +65,9 @@ export function syncAutofillSnapshot(): VaultThunk<Promise<void>> {
         return dispatch(updateSettings({ autofillEnabled: false }));
       }
       // The suffix list and the IDNA tables are loaded on first use.
-      const { createAutofillSnapshot } =
+      const { cacheLoginEntries, createAutofillSnapshot } =
         await import('../core/snapshots/autofillSnapshot');
+      await cacheLoginEntries(logins, context.session.signal);
       await publisher.publish(createAutofillSnapshot(logins));
     });
 }

@@ -1,6 +1,7 @@
 import type { Login } from '../../models/logins';
 import { getLoginSummary } from '../logins/getLoginSummary';
 import { createRecordSorter } from '../records/sortRecords';
+import { forEachInSlices } from '../search/forEachInSlices';
 import { foldText } from '../text/foldText';
 import { getMonogram } from '../text/getMonogram';
 import { createMatchRules, type MatchRule } from './matchRules';
@@ -47,6 +48,14 @@ function getLoginEntry(login: Login): LoginEntry {
 const sortLogins = createRecordSorter<Login>(login =>
   foldText(getLoginEntry(login).title),
 );
+
+/** Fills the cache in slices, so that a large vault does not block the screen. */
+export function cacheLoginEntries(
+  logins: Login[],
+  signal: AbortSignal,
+): Promise<void> {
+  return forEachInSlices(logins, signal, getLoginEntry);
+}
 
 export function createAutofillSnapshot(logins: Login[]): AutofillSnapshot {
   const fillableLogins = logins.filter(

@@ -81,6 +81,9 @@ export const scenes: Scene[] = [
       await phone.waitForText('Your backup is ready');
       await capture('ready-damaged');
       await phone.pressButton('Back');
+      await startBackup(phone);
+      await capture('generated-resumed');
+      await phone.pressButton('Back');
 
       await phone.pressButton('Restore a backup');
       await capture('choose-file');
@@ -101,7 +104,12 @@ export const scenes: Scene[] = [
       await phone.pressButton('Open backup');
       await phone.waitForText('What will change');
       await capture('preview-merge');
+      await phone.setDeviceState({ isDiskFull: true });
       await phone.pressButton('Restore');
+      await phone.waitForText('Nothing was restored');
+      await capture('restore-disk-full');
+      await phone.setDeviceState({ isDiskFull: false });
+      await phone.pressButton('Try again');
       await phone.waitForText('Backup restored');
       await capture('restored');
       await phone.pressButton('Done');

@@ -96,7 +96,8 @@ test('a disk that fills up leaves no temporary file', async () => {
   await expect(
     store.dispatch(
       createBackup(PASSPHRASE, {
-        onProgress: stage => (services.faults.isDiskFull = stage === 'writing'),
+        onProgress: (stage, fraction) =>
+          (services.faults.isDiskFull = stage === 'writing' && fraction > 0),
       }),
     ),
   ).rejects.toThrow(StorageFullError);
@@ -116,7 +117,8 @@ test.each(STAGES)(
       store.dispatch(
         createBackup(PASSPHRASE, {
           signal: controller.signal,
-          onProgress: stage => stage === cancelledStage && controller.abort(),
+          onProgress: (stage, fraction) =>
+            stage === cancelledStage && fraction > 0 && controller.abort(),
         }),
       ),
     ).rejects.toThrow(CancelledError);
@@ -136,8 +138,10 @@ test.each(STAGES)(
     await expect(
       store.dispatch(
         createBackup(PASSPHRASE, {
-          onProgress: stage =>
-            stage === lockedStage && (locking ??= access.lock()),
+          onProgress: (stage, fraction) =>
+            stage === lockedStage &&
+            fraction > 0 &&
+            (locking ??= access.lock()),
         }),
       ),
     ).rejects.toThrow(CancelledError);

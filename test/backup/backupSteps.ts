@@ -1,3 +1,4 @@
+import type { FakeServices } from '../fakes/createFakeServices';
 import {
   enterPasscode,
   fillField,
@@ -5,7 +6,6 @@ import {
   pressButton,
 } from '../support/renderApp';
 import { MAIN_PASSCODE } from '../support/setUpVault';
-import type { FakeServices } from '../fakes/createFakeServices';
 import { PASSPHRASE } from './backupHarness';
 
 export async function openBackupScreen() {

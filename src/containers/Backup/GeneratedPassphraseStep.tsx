@@ -27,7 +27,7 @@ export function GeneratedPassphraseStep({
   return (
     <StepScreen
       headerTitle={t('backup.title')}
-      icon="key-variant"
+      icon={isCompact ? undefined : 'key-variant'}
       title={t('backup.generated.title')}
       body={t('backup.generated.body')}
       onLeave={onLeave}

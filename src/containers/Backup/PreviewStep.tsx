@@ -27,8 +27,8 @@ export function PreviewStep({
   return (
     <StepScreen
       headerTitle={t('restore.title')}
-      title={t('restore.previewTitle', { date: formatDate(createdAt) })}
-      body={t('restore.itemCount', { count: records.length })}
+      title={t('restore.itemCount', { count: records.length })}
+      body={t('restore.createdOn', { date: formatDate(createdAt) })}
       footer={<Button {...action} />}
       onLeave={onLeave}
     >

@@ -5,15 +5,20 @@ import {
   createBackupFile,
 } from '../../../test/backup/backupHarness';
 import { pickBackup, submitPassphrase } from '../../../test/backup/backupSteps';
-import { PDF_BYTES } from '../../../test/builders/buildDocuments';
+import {
+  buildIdentityDocument,
+  PDF_BYTES,
+} from '../../../test/builders/buildDocuments';
 import { listPlaintextFiles } from '../../../test/support/listPlaintextFiles';
 import {
   openTab,
+  press,
   pressButton,
   renderApp,
   renderLockedApp,
   renderUnlockedApp,
   restartApp,
+  suspendApp,
 } from '../../../test/support/renderApp';
 import {
   choosePasscode,
@@ -66,13 +71,30 @@ test('restored items appear in their tabs', async () => {
   expect(await screen.findByText('Züge 🚆')).toBeOnTheScreen();
 });
 
+test('reminders follow a restore', async () => {
+  const document = buildIdentityDocument({
+    expiry: '2040-01-31',
+    reminder: true,
+  });
+  const services = await renderUnlockedApp();
+  await openTab('Settings');
+  await press('switch', 'Expiry reminders');
+  await pickBackup(services, await createBackupFile([document]));
+  await submitPassphrase();
+  await pressButton('Restore');
+
+  await waitFor(async () =>
+    expect(await services.notifications.listPending()).toHaveLength(3),
+  );
+});
+
 test('a wrong passphrase can be corrected', async () => {
   await pickInSettings();
   await submitPassphrase('not the passphrase');
   await screen.findByText(/doesn’t open this backup/);
   await submitPassphrase();
 
-  expect(await screen.findByText('It holds 12 items.')).toBeOnTheScreen();
+  expect(await screen.findByText('12 items found')).toBeOnTheScreen();
 });
 
 test('another kind of file is refused, and its copy removed', async () => {
@@ -113,6 +135,17 @@ test('onboarding restores into a vault with a new passcode', async () => {
   const { records, fileIds } = await readStoredVault(services, NEW_PASSCODE);
   expect([records.length, fileIds.length]).toEqual([12, 5]);
   expect(listPlaintextFiles(services)).toEqual([]);
+});
+
+test('a backup left open in onboarding closes after a minute away', async () => {
+  const services = await renderApp();
+  await pickBackup(services, bytes);
+  await submitPassphrase();
+  await screen.findByText('12 items found');
+  await suspendApp(services, 60_000);
+
+  expect(await screen.findByText('Create my vault')).toBeOnTheScreen();
+  await waitFor(() => expect(listPlaintextFiles(services)).toEqual([]));
 });
 
 test('an unreadable vault is not erased before the new passcode is chosen', async () => {

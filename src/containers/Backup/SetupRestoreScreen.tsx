@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
+import { createAutoLock } from '../../core/autoLock';
 import { assertFreeSpace } from '../../core/backup/assertFreeSpace';
 import { sumFileSizes } from '../../core/backup/recordFiles';
 import type { VerifiedBackup } from '../../core/backup/types';
@@ -10,6 +11,7 @@ import type { FaultResult, VaultSession } from '../../core/vault/types';
 import { useServices } from '../../hooks/useServices';
 import { useVaultAccess } from '../../hooks/useVaultAccess';
 import { t } from '../../i18n';
+import { DEFAULT_VAULT_SETTINGS } from '../../models/settings';
 import { CreatePasscodeScreen } from '../Onboarding/CreatePasscodeScreen';
 import { OpenBackupSteps } from './OpenBackupSteps';
 import { pendingRestores } from './pendingRestores';
@@ -28,6 +30,21 @@ interface NewVaultStepsProps extends SetupRestoreScreenProps {
   releaseBackup(): void;
 }
 
+/** No vault is open yet, so the vault's auto-lock can't close the backup. */
+function useBackgroundTimeout(onTimeout: () => void) {
+  const { appLifecycle, clock } = useServices();
+  const handleTimeout = useEffectEvent(onTimeout);
+
+  useEffect(() => {
+    const { recordState } = createAutoLock(clock);
+    return appLifecycle.subscribe(state => {
+      if (recordState(state, DEFAULT_VAULT_SETTINGS.autoLockSeconds)) {
+        handleTimeout();
+      }
+    });
+  }, [appLifecycle, clock]);
+}
+
 function NewVaultSteps({
   backup,
   releaseBackup,
@@ -39,6 +56,8 @@ function NewVaultSteps({
   const { manager } = useVaultAccess();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isConfirmed, setIsConfirmed] = useState(false);
+
+  useBackgroundTimeout(onLeave);
 
   async function prepareStorage() {
     await assertFreeSpace(fileSystem, sumFileSizes(backup.fileSizes.values()));
@@ -72,7 +91,8 @@ function NewVaultSteps({
       backup={backup}
       action={{
         label: t('backup.continue'),
-        onPress: () => (mustErase ? setIsConfirming : setIsConfirmed)(true),
+        onPress: () =>
+          mustErase ? setIsConfirming(true) : setIsConfirmed(true),
       }}
       onLeave={onLeave}
     >

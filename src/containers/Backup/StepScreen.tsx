@@ -13,7 +13,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 
 export interface StepScreenProps {
   headerTitle: string;
-  /** Centres the title under this icon. */
+  /** Centres the step, under this icon. */
   icon?: IconName;
   title: string;
   body?: string;
@@ -40,26 +40,43 @@ export function StepScreen({
     <Screen>
       <ScreenHeader title={headerTitle} onLeave={onLeave} />
       <ScrollContent hasFooter>
-        <View className={clsx('gap-2 px-1', !isCompact && 'py-2')}>
-          {icon && !isCompact && (
-            <View className="mb-2 size-20 items-center justify-center self-center rounded-full bg-accentBackground">
-              <Icon name={icon} size={36} color="accentText" />
-            </View>
+        <View
+          className={clsx(
+            'grow gap-4',
+            icon && 'justify-center',
+            icon && !isCompact && 'pb-12',
           )}
-          <Text role="heading" variant="heading" className={alignment}>
-            {title}
-          </Text>
-          {!!body && (
-            <Text
-              variant={isCompact ? 'secondary' : 'body'}
-              color="textSecondary"
-              className={alignment}
-            >
-              {body}
+        >
+          <View className={clsx('gap-2 px-1', !isCompact && 'py-2')}>
+            {icon && (
+              <View
+                className={clsx(
+                  'items-center justify-center self-center rounded-full bg-accentBackground',
+                  isCompact ? 'size-14' : 'mb-2 size-20',
+                )}
+              >
+                <Icon
+                  name={icon}
+                  size={isCompact ? 28 : 36}
+                  color="accentText"
+                />
+              </View>
+            )}
+            <Text role="heading" variant="heading" className={alignment}>
+              {title}
             </Text>
-          )}
+            {!!body && (
+              <Text
+                variant={isCompact ? 'secondary' : 'body'}
+                color="textSecondary"
+                className={alignment}
+              >
+                {body}
+              </Text>
+            )}
+          </View>
+          {children}
         </View>
-        {children}
       </ScrollContent>
       <Footer>{footer}</Footer>
     </Screen>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CARD_ASPECT_RATIO, CardLineArt } from '../../components/CardLineArt';
 import { PaletteSurface } from '../../components/PaletteSurface';
@@ -11,6 +11,8 @@ import { getPaletteIndex, type Palette } from '../../styles/palettes';
 const WIDTH = 288;
 const HEIGHT = 304;
 const COMPACT_SCALE = 0.5;
+const SHORT_SCALE = 0.36;
+const MIN_COMPACT_HEIGHT = 620;
 
 const CARD_POSITIONS = {
   cobalt: { top: 0, scale: 0.86, rotate: '-7deg' },
@@ -55,7 +57,10 @@ function TiltedCard({ paletteName, name, value, children }: TiltedCardProps) {
 
 /** The welcome screen's illustration: three tilted cards. */
 export function WelcomeCards() {
-  const scale = useIsCompact() ? COMPACT_SCALE : 1;
+  const { height } = useWindowDimensions();
+  const compactScale =
+    height < MIN_COMPACT_HEIGHT ? SHORT_SCALE : COMPACT_SCALE;
+  const scale = useIsCompact() ? compactScale : 1;
   return (
     <View
       aria-hidden

@@ -64,6 +64,7 @@ async function writeFile(
     onProgress?.('writing', Math.min(1, writtenCount / estimatedTotal));
   };
 
+  onProgress?.('writing', 0);
   const header = await createHeader(crypto, passphrase);
   try {
     await appendBytes(header.bytes);

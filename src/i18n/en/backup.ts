@@ -4,16 +4,16 @@ export const backup = {
     title: 'Back up this vault',
     lastSaved: 'Last saved {{date}}',
     neverSaved: 'No backup saved yet',
-    verifyBody: 'Then you can protect your backup.',
+    verifyBody: 'Then you can back up this vault.',
     promptTitle: 'Back up your vault',
     continue: 'Continue',
     done: 'Done',
     passphrase: 'Passphrase',
     generated: {
       title: 'Write down this passphrase',
-      body: 'It is the only way to open your backup, and nobody can reset it. Keep it away from this phone.',
+      body: 'You need it to restore, and nobody can reset it. Keep it off this phone.',
       resumed: 'This is the same passphrase you were shown last time.',
-      fresh: 'Any earlier backup keeps its own passphrase.',
+      fresh: 'Earlier backups keep their own passphrases.',
       copy: 'Copy',
       accept: 'I’ve written it down',
       useOwn: 'Use my own passphrase',
@@ -73,11 +73,11 @@ export const backup = {
     headline: 'Bring your vault back',
     file: {
       title: 'Find your backup',
-      body: 'Its name starts with Clasp and ends in .clasp.',
+      body: 'A file whose name ends in “.clasp”.',
     },
     passphrase: {
       title: 'Enter its passphrase',
-      body: 'The one you kept when you made the backup.',
+      body: 'The one you kept for that backup.',
     },
     preview: {
       title: 'See what’s inside',
@@ -85,15 +85,17 @@ export const backup = {
     },
     choose: 'Choose backup file',
     chooseAnother: 'Choose another file',
-    passphraseTitle: 'Enter the backup’s passphrase',
-    passphraseBody: 'It isn’t your six-digit passcode.',
+    passphraseTitle: 'Enter its passphrase',
+    passphraseBody:
+      'The one you kept for this backup, not your six-digit passcode.',
     passphraseRequired: 'Enter the passphrase.',
     unnamedFile: 'Backup file',
     open: 'Open backup',
     openFailedTitle: 'This file can’t be restored',
     failedTitle: 'Nothing was restored',
     errors: {
-      notBackup: 'It isn’t a Clasp backup. Look for a file ending in .clasp.',
+      notBackup:
+        'It isn’t a Clasp backup. Look for a file whose name ends in “.clasp”.',
       newerVersion:
         'It was made by a newer version of Clasp. Update the app, then try again.',
       unreasonableParameters:
@@ -103,10 +105,10 @@ export const backup = {
       wrongPassphrase:
         'That passphrase doesn’t open this backup. Check it and try again.',
     },
-    previewTitle: 'Backup from {{date}}',
-    itemCount_zero: 'It holds no items.',
-    itemCount_one: 'It holds 1 item.',
-    itemCount_other: 'It holds {{count, number}} items.',
+    createdOn: 'Backed up on {{date}}.',
+    itemCount_zero: 'This backup is empty',
+    itemCount_one: '1 item found',
+    itemCount_other: '{{count, number}} items found',
     contents: 'In this backup',
     invalidRecords_one: '1 item in it can’t be read and will be skipped.',
     invalidRecords_other:

@@ -25,6 +25,11 @@ import {
   NEW_PASSCODE,
 } from '../../../test/support/securitySteps';
 import { readStoredVault } from '../../../test/support/setUpVault';
+import {
+  readPublishedLogins,
+  toggleAutofill,
+  waitForSnapshots,
+} from '../../../test/support/snapshotSteps';
 
 let bytes: Uint8Array;
 
@@ -86,6 +91,18 @@ test('reminders follow a restore', async () => {
   await waitFor(async () =>
     expect(await services.notifications.listPending()).toHaveLength(3),
   );
+});
+
+test('the AutoFill snapshot follows a restore', async () => {
+  const services = await renderUnlockedApp();
+  await toggleAutofill();
+  await pickBackup(services, bytes);
+  await submitPassphrase();
+  await pressButton('Restore');
+  await screen.findByText('Backup restored');
+  await waitForSnapshots();
+
+  expect(await readPublishedLogins(services)).toHaveLength(1);
 });
 
 test('a wrong passphrase can be corrected', async () => {

@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
 import {
@@ -16,6 +18,7 @@ export const optionalIdSchema = idSchema.nullable();
 /** YYYY-MM-DD, without a time or a time zone. */
 export const optionalDateSchema = string()
   .matches(/^\d{4}-\d{2}-\d{2}$/)
+  .test('exists', date => !date || isValid(parseISO(date)))
   .defined()
   .nullable();
 

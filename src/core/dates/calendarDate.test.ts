@@ -1,4 +1,9 @@
-import { editDateParts, formatDate, parseDateParts } from './calendarDate';
+import {
+  editDateParts,
+  formatDate,
+  fromDateParts,
+  parseDateParts,
+} from './calendarDate';
 
 const EMPTY = { day: '', month: '', year: '' };
 
@@ -14,6 +19,8 @@ describe('parseDateParts', () => {
     ['empty', EMPTY],
     ['incomplete', { day: '4', month: '1', year: '62' }],
     ['incomplete', { day: '', month: '1', year: '1962' }],
+    ['invalid', { day: '015', month: '1', year: '2030' }],
+    ['invalid', { day: '15', month: '012', year: '2030' }],
     ['invalid', { day: '29', month: '2', year: '2027' }],
     ['invalid', { day: '5', month: '17', year: '2031' }],
   ])('reports %s for %j', (status, parts) => {
@@ -32,6 +39,20 @@ describe('editDateParts', () => {
       });
     },
   );
+
+  test.each([
+    '4 January 2027',
+    '04 JAN 2027',
+    '04JAN2027',
+    'January 4th, 2027',
+    '20270104',
+    '04012027',
+    '2027-01-04T10:00:00Z',
+  ])('reads the pasted date %j', text => {
+    expect(fromDateParts(editDateParts(EMPTY, 'year', text))).toBe(
+      '2027-01-04',
+    );
+  });
 
   test('keeps only the digits of one part', () => {
     expect(editDateParts(EMPTY, 'month', '5/')).toEqual({

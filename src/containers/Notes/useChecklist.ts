@@ -4,6 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import {
   convertItemsToText,
   convertTextToItems,
+  countTextLines,
   editItemText,
   moveItem,
   renumberItems,
@@ -34,12 +35,16 @@ export function useChecklist(editor: RecordEditor<NoteValues>) {
   const createItemId = () => createId(crypto);
   const { items } = values;
 
-  function setItems(nextItems: ChecklistItem[], itemId: string | null) {
-    if (nextItems.length > MAX_CHECKLIST_ITEM_COUNT) {
-      const limit = MAX_CHECKLIST_ITEM_COUNT;
+  /** Checked before any item is made, so that a huge paste is refused at once. */
+  function checkItemCount(itemCount: number): boolean {
+    const limit = MAX_CHECKLIST_ITEM_COUNT;
+    if (itemCount > limit) {
       showToast(t('notes.tooManyItems', { limit }), 'error');
-      return;
     }
+    return itemCount <= limit;
+  }
+
+  function setItems(nextItems: ChecklistItem[], itemId: string | null) {
     if (itemId !== activeItem.id) {
       setActiveItem({ id: itemId, needsFocus: true });
     }
@@ -47,6 +52,9 @@ export function useChecklist(editor: RecordEditor<NoteValues>) {
   }
 
   function addItem() {
+    if (!checkItemCount(items.length + 1)) {
+      return;
+    }
     const id = createItemId();
     setItems(
       [...items, { id, text: '', checked: false, order: items.length }],
@@ -61,7 +69,7 @@ export function useChecklist(editor: RecordEditor<NoteValues>) {
     if (mode === 'plain') {
       const body = convertItemsToText(items, values.body);
       void setValues({ ...values, mode, body, items: [] });
-    } else {
+    } else if (checkItemCount(countTextLines(values.body))) {
       setItems(convertTextToItems(values.body, createItemId), null);
     }
   }
@@ -82,6 +90,9 @@ export function useChecklist(editor: RecordEditor<NoteValues>) {
           ),
         });
       case 'edit': {
+        if (!checkItemCount(items.length - 1 + countTextLines(action.text))) {
+          return;
+        }
         const result = editItemText(items, id, action.text, createItemId);
         return setItems(result.items, result.lastItemId);
       }

@@ -88,3 +88,13 @@ test('moving an item renumbers the list', () => {
     { text: 'b', order: 2 },
   ]);
 });
+
+test('adding and moving items keeps the layout of the other lines', () => {
+  const text = 'Trip\n\n- socks\n  - wool\n- 5 °C at night';
+  const hat = { id: 'hat', text: 'hat', checked: false, order: 4 };
+  const items = moveItem([...convertTextToItems(text, createId), hat], 4, 3);
+
+  expect(convertItemsToText(items, text)).toBe(
+    'Trip\n\n- socks\n  - wool\nhat\n- 5 °C at night',
+  );
+});

@@ -35,49 +35,65 @@ export function removeBlankItems(items: ChecklistItem[]): ChecklistItem[] {
   return renumberItems(items.filter(item => !isBlank(item.text)));
 }
 
+function getTextLines(text: string): string[] {
+  return text.split(LINE_BREAK).filter(line => !isBlank(line));
+}
+
+export function countTextLines(text: string): number {
+  return getTextLines(text).length;
+}
+
 /** Makes an item of each line that has text. "[x] " marks it as checked. */
 export function convertTextToItems(
   text: string,
   createId: CreateId,
 ): ChecklistItem[] {
-  return text
-    .split(LINE_BREAK)
-    .filter(line => !isBlank(line))
-    .map((line, order) => ({ id: createId(), ...parseLine(line), order }));
+  return getTextLines(text).map((line, order) => ({
+    id: createId(),
+    ...parseLine(line),
+    order,
+  }));
 }
 
 /**
- * Reverses `convertTextToItems`. While the items still match `previousText`,
- * its blank lines, indentation and bullets are kept.
+ * Reverses `convertTextToItems`. An item that `previousText` has as a line gets
+ * that line back, with its indentation, bullet and preceding blank lines.
  */
 export function convertItemsToText(
   items: ChecklistItem[],
   previousText: string,
 ): string {
-  const lines = removeBlankItems(items).map(({ text, checked }) => ({
-    text: text.trim(),
-    checked,
-  }));
-  const previousLines = previousText.split(LINE_BREAK);
-  const previousTexts = previousLines
-    .filter(line => !isBlank(line))
-    .map(line => parseLine(line).text);
-  const isUnchanged =
-    previousTexts.length === lines.length &&
-    lines.every((line, index) => line.text === previousTexts[index]);
-  if (!isUnchanged) {
-    return lines.map(line => formatLine(line)).join('\n');
+  const sourcesByText = new Map<
+    string,
+    { blankLines: string[]; line: string }[]
+  >();
+  let blankLines: string[] = [];
+  for (const line of previousText.split(LINE_BREAK)) {
+    if (isBlank(line)) {
+      blankLines.push(line);
+    } else {
+      const { text } = parseLine(line);
+      const sources = sourcesByText.get(text) ?? [];
+      sources.push({ blankLines, line });
+      sourcesByText.set(text, sources);
+      blankLines = [];
+    }
   }
 
-  let lineIndex = 0;
-  return previousLines
-    .map(previous => {
-      const line = isBlank(previous) ? undefined : lines[lineIndex++];
-      return line && line.checked !== parseLine(previous).checked
-        ? formatLine(line, LINE_PREFIX.exec(previous)?.[1])
-        : previous;
-    })
-    .join('\n');
+  const lines = removeBlankItems(items).flatMap(item => {
+    const line = { text: item.text.trim(), checked: item.checked };
+    const source = sourcesByText.get(line.text)?.shift();
+    if (!source) {
+      return [formatLine(line)];
+    }
+    const isUnchanged = parseLine(source.line).checked === line.checked;
+    const bullet = LINE_PREFIX.exec(source.line)?.[1];
+    return [
+      ...source.blankLines,
+      isUnchanged ? source.line : formatLine(line, bullet),
+    ];
+  });
+  return (previousText === '' ? lines : [...lines, ...blankLines]).join('\n');
 }
 
 /**

@@ -87,3 +87,37 @@ test('an id that names a prototype member selects no record', async () => {
     selectRecord(store.getState(), ['note'], 'constructor'),
   ).toBeUndefined();
 });
+
+test('overlapping updates both apply', async () => {
+  const note = buildNote();
+  const { store } = await openVaultStore({ records: [note] });
+  await Promise.all([
+    store.dispatch(updateRecord(note, { favourite: true })),
+    store.dispatch(updateRecord(note, { pinned: true })),
+  ]);
+
+  expect(selectRecord(store.getState(), ['note'], note.id)).toMatchObject({
+    favourite: true,
+    pinned: true,
+  });
+});
+
+test('an update that overlaps a delete does not bring the record back', async () => {
+  const { store, session, file } = await openStoreWithFile();
+  await Promise.all([
+    store.dispatch(commitRecords({ deleteRecordIds: [file.id] })),
+    store.dispatch(updateRecord(file, { favourite: true })),
+  ]);
+
+  expect((await session.readRecords()).records).toEqual([]);
+});
+
+test('updatedAt advances after the date was set back', async () => {
+  const note = buildNote({ updatedAt: '2040-01-01T00:00:00.000Z' });
+  const { store } = await openVaultStore({ records: [note] });
+  await store.dispatch(updateRecord(note, { title: 'Newer' }));
+
+  expect(selectRecord(store.getState(), ['note'], note.id).updatedAt).toBe(
+    '2040-01-01T00:00:00.001Z',
+  );
+});

@@ -1,5 +1,12 @@
-import { createId, createRecordBase } from '../core/records/createRecord';
+import { createTaskQueue, type TaskQueue } from '../core/createTaskQueue';
+import { throwIfAborted } from '../core/errors';
+import {
+  createId,
+  createRecordBase,
+  markUpdated,
+} from '../core/records/createRecord';
 import { RecordLimitError } from '../core/records/errors';
+import type { VaultSession } from '../core/vault/types';
 import { getFileIds } from '../models/fileReferences';
 import { MAX_RECORD_COUNT } from '../models/limits';
 import type { CommonFields } from '../models/recordBase';
@@ -7,7 +14,6 @@ import {
   RECORD_TYPES,
   validateRecord,
   type RecordFields,
-  type RecordOfType,
   type RecordType,
   type VaultRecord,
 } from '../models/vaultRecord';
@@ -17,52 +23,68 @@ import {
   selectRecord,
 } from './recordSelectors';
 import { recordsCommitted } from './recordsSlice';
-import type { VaultThunk } from './store';
+import type { VaultState, VaultThunk } from './store';
 
-/**
- * The one path by which records change: validates, commits one transaction,
- * updates the store, then deletes the files that lost their last reference.
- */
-export function commitRecords({
-  putRecords = [],
-  deleteRecordIds = [],
-  isValidated = false,
-}: {
+interface Change {
   putRecords?: VaultRecord[];
   deleteRecordIds?: string[];
   /** Set by a restore, which validates its records in batches that yield. */
   isValidated?: boolean;
-}): VaultThunk<Promise<void>> {
+}
+
+const commitQueues = new WeakMap<VaultSession, TaskQueue>();
+
+function getCommitQueue(session: VaultSession): TaskQueue {
+  const enqueue = commitQueues.get(session) ?? createTaskQueue();
+  commitQueues.set(session, enqueue);
+  return enqueue;
+}
+
+function assertRecordLimit(state: VaultState, putRecords: VaultRecord[]) {
+  const addedCount = putRecords.filter(
+    ({ type, id }) => !selectRecord(state, [type], id),
+  ).length;
+  const recordCount = addedCount && selectAllRecords(state).length + addedCount;
+  if (recordCount > MAX_RECORD_COUNT) {
+    throw new RecordLimitError(
+      `recordCount ${recordCount} exceeds ${MAX_RECORD_COUNT}`,
+    );
+  }
+}
+
+/**
+ * The one path by which records change: validates, commits one transaction,
+ * updates the store, then deletes the files that lost their last reference.
+ * Commits run one at a time. A change that depends on stored records must be a
+ * function, which receives the state that the earlier commits left.
+ */
+export function commitRecords(
+  change: Change | ((state: VaultState) => Change),
+): VaultThunk<Promise<void>> {
   return async (dispatch, getState, { session }) => {
-    const state = getState();
-    const findRecord = (id: string) => selectRecord(state, RECORD_TYPES, id);
-
-    const addedCount = putRecords.filter(({ id }) => !findRecord(id)).length;
-    if (addedCount > 0) {
-      const recordCount = selectAllRecords(state).length + addedCount;
-      if (recordCount > MAX_RECORD_COUNT) {
-        throw new RecordLimitError(
-          `recordCount ${recordCount} exceeds ${MAX_RECORD_COUNT}`,
-        );
+    const releasedFileIds = await getCommitQueue(session)(async () => {
+      throwIfAborted(session.signal);
+      const state = getState();
+      const {
+        putRecords = [],
+        deleteRecordIds = [],
+        isValidated = false,
+      } = typeof change === 'function' ? change(state) : change;
+      assertRecordLimit(state, putRecords);
+      if (!isValidated) {
+        putRecords.forEach(validateRecord);
       }
-    }
-    if (!isValidated) {
-      putRecords.forEach(validateRecord);
-    }
 
-    await session.commit({ putRecords, deleteRecordIds });
-    if (session.signal.aborted) {
-      return;
-    }
-    dispatch(recordsCommitted({ putRecords, deleteRecordIds }));
+      await session.commit({ putRecords, deleteRecordIds });
+      if (!session.signal.aborted) {
+        dispatch(recordsCommitted({ putRecords, deleteRecordIds }));
+      }
 
-    const keptFileIds = new Set(putRecords.flatMap(getFileIds));
-    const releasedFileIds = [
-      ...putRecords.map(({ id }) => id),
-      ...deleteRecordIds,
-    ]
-      .flatMap(id => getFileIds(findRecord(id) ?? {}))
-      .filter(fileId => !keptFileIds.has(fileId));
+      const keptFileIds = new Set(putRecords.flatMap(getFileIds));
+      return [...putRecords.map(({ id }) => id), ...deleteRecordIds]
+        .flatMap(id => getFileIds(selectRecord(state, RECORD_TYPES, id) ?? {}))
+        .filter(fileId => !keptFileIds.has(fileId));
+    });
     await dispatch(deleteUnreferencedFiles(releasedFileIds));
   };
 }
@@ -72,49 +94,43 @@ export function saveRecord<T extends RecordType>(
   type: T,
   fields: RecordFields<T> & Partial<CommonFields>,
   recordId?: string,
-): VaultThunk<Promise<RecordOfType<T>>> {
-  return async (dispatch, getState, { services, session }) => {
-    const id = recordId ?? createId(services.crypto);
-    const timeMs = services.clock.getTimeMs();
-    const previous: VaultRecord | undefined = selectRecord<RecordType>(
-      getState(),
-      [type],
-      id,
+): VaultThunk<Promise<void>> {
+  return (dispatch, _, { services, session }) =>
+    dispatch(
+      commitRecords(state => {
+        const id = recordId ?? createId(services.crypto);
+        const timeMs = services.clock.getTimeMs();
+        const previous = selectRecord<RecordType>(state, [type], id);
+        const base = previous
+          ? markUpdated(previous, timeMs)
+          : createRecordBase({
+              id,
+              vaultId: session.vaultId,
+              timeMs,
+              palette: fields.palette ?? selectNextPalette(state, [type]),
+            });
+        return { putRecords: [{ ...base, ...fields, type } as VaultRecord] };
+      }),
     );
-    const base =
-      previous ??
-      createRecordBase({
-        id,
-        vaultId: session.vaultId,
-        timeMs,
-        palette: fields.palette ?? selectNextPalette(getState(), [type]),
-      });
-    const updatedAt = new Date(timeMs).toISOString();
-    const record = { ...base, ...fields, type, updatedAt } as VaultRecord;
-    await dispatch(commitRecords({ putRecords: [record] }));
-    return record as RecordOfType<T>;
-  };
 }
 
-/** Changes some fields of the stored version of `record`. */
+/** Changes some fields of the stored version of `record`, if it still exists. */
 export function updateRecord<R extends VaultRecord>(
-  record: R,
+  { type, id }: R,
   changes: Partial<R>,
 ): VaultThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    const current = selectRecord<RecordType>(
-      getState(),
-      [record.type],
-      record.id,
+  return (dispatch, _, { services }) =>
+    dispatch(
+      commitRecords(state => {
+        const current = selectRecord<RecordType>(state, [type], id);
+        const timeMs = services.clock.getTimeMs();
+        return {
+          putRecords: current
+            ? [{ ...markUpdated(current, timeMs), ...changes }]
+            : [],
+        };
+      }),
     );
-    if (!current) {
-      throw new Error(`record ${record.id} does not exist`);
-    }
-    const updatedAt = new Date(services.clock.getTimeMs()).toISOString();
-    await dispatch(
-      commitRecords({ putRecords: [{ ...current, ...changes, updatedAt }] }),
-    );
-  };
 }
 
 /** Deletes those of `fileIds` that no record or draft references. */

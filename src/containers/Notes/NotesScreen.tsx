@@ -5,8 +5,12 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { EmptyState, NoFavourites } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
+import { ListCell } from '../../components/ListCell';
 import { TabScreen } from '../../components/TabScreen';
-import { createRecordSorter } from '../../core/records/sortRecords';
+import {
+  createRecordSorter,
+  getRecencyKey,
+} from '../../core/records/sortRecords';
 import { useVaultSelector } from '../../hooks/useVaultStore';
 import { t } from '../../i18n';
 import type { Note } from '../../models/note';
@@ -34,7 +38,7 @@ const FILTER_OPTIONS = Object.entries(FILTERS).map(([value, { label }]) => ({
 
 const selectSortedNotes = createSelector(
   [createRecordsSelector(['note'])],
-  createRecordSorter<Note>(note => -Date.parse(note.updatedAt)),
+  createRecordSorter<Note>(getRecencyKey),
 );
 
 export function NotesScreen() {
@@ -96,6 +100,7 @@ export function NotesScreen() {
           {visibleNotes.length > 0 && (
             <FlashList
               data={visibleNotes}
+              CellRendererComponent={ListCell}
               numColumns={2}
               keyExtractor={note => note.id}
               maintainVisibleContentPosition={{ disabled: true }}

@@ -27,3 +27,15 @@ export function createRecordBase(options: {
     ...createCommonFields(options.palette),
   };
 }
+
+/**
+ * A restore keeps the version with the later `updatedAt`, so it must advance
+ * even after the phone's date was set back.
+ */
+export function markUpdated<T extends RecordBase>(
+  record: T,
+  timeMs: number,
+): T {
+  const updatedMs = Math.max(timeMs, Date.parse(record.updatedAt) + 1);
+  return { ...record, updatedAt: new Date(updatedMs).toISOString() };
+}

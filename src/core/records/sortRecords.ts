@@ -1,33 +1,33 @@
 import type { RecordBase } from '../../models/recordBase';
 
 /**
- * Returns a function that sorts pinned records first, then by key. Keys are
- * cached per record and compared by code unit, since Hermes's localeCompare
- * calls into the platform for every comparison.
+ * Returns a function that sorts pinned records first, then by key. It sorts
+ * cached strings without a comparator, which runs in native code; on Hermes,
+ * localeCompare calls into the platform for every comparison.
  */
 export function createRecordSorter<T extends RecordBase>(
-  getSortKey: (record: T) => string | number,
+  getSortKey: (record: T) => string,
 ): (records: readonly T[]) => T[] {
-  const keyCache = new WeakMap<T, string | number>();
+  const keyCache = new WeakMap<T, string>();
 
-  function getCachedKey(record: T): string | number {
-    const key = keyCache.get(record) ?? getSortKey(record);
+  function createKey(record: T): string {
+    const key = `${record.pinned ? 0 : 1}${getSortKey(record)}\0${record.id}`;
     keyCache.set(record, key);
     return key;
   }
 
-  return records =>
-    records
-      .map(record => ({ record, key: getCachedKey(record) }))
-      .sort(
-        (left, right) =>
-          Number(right.record.pinned) - Number(left.record.pinned) ||
-          compareKeys(left.key, right.key) ||
-          compareKeys(left.record.id, right.record.id),
-      )
-      .map(({ record }) => record);
+  return records => {
+    const recordsByKey = new Map<string, T>();
+    for (const record of records) {
+      recordsByKey.set(keyCache.get(record) ?? createKey(record), record);
+    }
+    return [...recordsByKey.keys()]
+      .sort()
+      .map(key => recordsByKey.get(key) as T);
+  };
 }
 
-function compareKeys(left: string | number, right: string | number): number {
-  return left < right ? -1 : Number(left > right);
+/** A sort key that puts the most recently edited record first. */
+export function getRecencyKey({ updatedAt }: RecordBase): string {
+  return String(Number.MAX_SAFE_INTEGER - Date.parse(updatedAt));
 }

@@ -3,7 +3,9 @@ import '../global.css';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
+import { applyFontScale } from './accessibility/applyFontScale';
 import { deviceControls } from './device/deviceControls';
+import { getDeviceState } from './device/deviceState';
 import { takeLaunchOptions } from './device/launchOptions';
 import { runStorageAction } from './device/storageActions';
 import { Panel } from './panel/Panel';
@@ -17,6 +19,10 @@ async function launchApp(appElement: HTMLElement): Promise<void> {
   await Promise.all(Array.from(document.fonts, font => font.load()));
   if (storageAction) {
     await runStorageAction(storageAction, services);
+  }
+  const { fontScale } = getDeviceState();
+  if (fontScale !== 1) {
+    applyFontScale(fontScale);
   }
   createRoot(appElement).render(
     <PhoneSafeArea>

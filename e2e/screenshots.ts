@@ -22,12 +22,17 @@ const THEME_SETTLE_MS = 150;
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
 
 const { values, positionals } = parseArgs({
-  options: { small: { type: 'boolean' } },
+  options: { small: { type: 'boolean' }, 'large-text': { type: 'boolean' } },
   allowPositionals: true,
 });
 // The filter is `feature` or `feature/scene`; each part matches a substring.
 const [featureFilter = '', sceneFilter = ''] = positionals[0]?.split('/') ?? [];
 const viewport = values.small ? SMALL_VIEWPORT : REGULAR_VIEWPORT;
+const fontScale = values['large-text'] ? 2 : 1;
+const directorySuffix = Object.keys(values)
+  .sort()
+  .map(option => `-${option}`)
+  .join('');
 
 async function loadScenes(feature: string): Promise<Scene[]> {
   const url = pathToFileURL(path.join(SCENES_DIRECTORY, `${feature}.ts`));
@@ -41,13 +46,17 @@ async function captureFeature(
   runOnPhone: ReturnType<typeof createPhoneRunner>,
   feature: string,
 ): Promise<number> {
-  const directory = `screenshots/${feature}${values.small ? '-small' : ''}`;
+  const directory = `screenshots/${feature}${directorySuffix}`;
   rmSync(directory, { recursive: true, force: true });
   mkdirSync(directory, { recursive: true });
   const screenshots = { light: [] as Screenshot[], dark: [] as Screenshot[] };
 
-  async function captureScreen({ page }: Phone, name: string) {
+  async function captureScreen(phone: Phone, name: string) {
+    const { page } = phone;
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
+    for (const finding of await phone.auditScreen()) {
+      console.log(`⚠ ${feature}/${name}: ${finding}`);
+    }
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(THEME_SETTLE_MS);
@@ -61,8 +70,9 @@ async function captureFeature(
 
   let failureCount = 0;
   for (const scene of await loadScenes(feature)) {
+    const deviceState = { ...scene.deviceState, fontScale };
     try {
-      await runOnPhone({ ...scene, viewport }, phone =>
+      await runOnPhone({ ...scene, viewport, deviceState }, phone =>
         scene.run(phone, name => captureScreen(phone, name)),
       );
       console.log(`✔ ${feature}/${scene.name}`);

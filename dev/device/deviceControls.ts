@@ -1,4 +1,5 @@
 import { enqueueSnapshotTask } from '../../src/core/snapshots/snapshotPublisher';
+import { auditScreen } from '../accessibility/auditScreen';
 import { invalidateAutofillKey } from '../standIns/extensions';
 import { linkEvents, notificationPressEvents } from '../standIns/system';
 import { createBootState, getDeviceState, setDeviceState } from './deviceState';
@@ -8,6 +9,7 @@ import { restartApp, type LaunchOptions } from './launchOptions';
 export const deviceControls = {
   getState: getDeviceState,
   setState: setDeviceState,
+  auditScreen,
   /** Passes through `inactive`, as iOS does. */
   sendToBackground(): void {
     setDeviceState({ lifecycleState: 'inactive' });

@@ -34,6 +34,8 @@ export interface DeviceState {
   pendingNotifications: ScheduledNotification[];
   platform: Extensions['platform'];
   isAutofillProvider: boolean;
+  /** The system's text size, where 2 is 200%. The app reads it at launch. */
+  fontScale: number;
   bootId: string;
   /** Added to the browser's time to give the device's date. */
   timeOffsetMs: number;
@@ -71,6 +73,7 @@ function loadDeviceState(): DeviceState {
     pendingNotifications: [],
     platform: 'ios',
     isAutofillProvider: false,
+    fontScale: 1,
     timeOffsetMs: 0,
     ...createBootState(),
     ...storedState,

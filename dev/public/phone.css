@@ -72,3 +72,9 @@ textarea {
     display: none;
   }
 }
+
+/* accessibility/applyFontScale.ts sets these variables. */
+[style*='--scaled-font-size'] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}

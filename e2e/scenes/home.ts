@@ -1,12 +1,5 @@
+import { TAB_NAMES } from '../support/Phone';
 import type { Scene } from '../support/scene';
-
-const TAB_NAMES = [
-  'Wallet',
-  'Logins',
-  'Documents',
-  'Notes',
-  'Settings',
-] as const;
 
 export const scenes: Scene[] = (['sample', 'empty'] as const).map(vault => ({
   name: vault,

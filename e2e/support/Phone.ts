@@ -7,7 +7,15 @@ import type { DeviceState } from '../../dev/device/deviceState';
 import type { LaunchOptions } from '../../dev/device/launchOptions';
 import { MAIN_PASSCODE } from '../../dev/sampleVault/passcodes';
 
-type TabName = 'Wallet' | 'Logins' | 'Documents' | 'Notes' | 'Settings';
+export const TAB_NAMES = [
+  'Wallet',
+  'Logins',
+  'Documents',
+  'Notes',
+  'Settings',
+] as const;
+
+type TabName = (typeof TAB_NAMES)[number];
 type Role = Parameters<Page['getByRole']>[0];
 type Name = string | RegExp;
 
@@ -100,6 +108,11 @@ export class Phone {
     ]);
     const bytes: Uint8Array = await readFile(await download.path());
     return { name: download.suggestedFilename(), bytes };
+  }
+
+  /** Describes each inaccessible control and each text that overflows. */
+  auditScreen(): Promise<string[]> {
+    return this.page.evaluate(() => window.device.auditScreen());
   }
 
   getDeviceState(): Promise<DeviceState> {

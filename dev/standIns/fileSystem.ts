@@ -55,10 +55,11 @@ export const fileSystem: FileSystem = {
   },
 };
 
-/** Stores `bytes` as a picker does, and returns the path. */
-export async function writeTemporaryFile(bytes: Uint8Array): Promise<string> {
-  const path = `${TEMPORARY_DIRECTORY}/${crypto.randomUUID()}`;
-  // A read loads whole chunks, so one large chunk makes streaming quadratic.
+/** A read loads whole chunks, so one large chunk makes streaming quadratic. */
+export async function writeChunkedFile(
+  path: string,
+  bytes: Uint8Array,
+): Promise<void> {
   await writeFile(path, bytes.subarray(0, PICK_CHUNK_LENGTH));
   for (
     let offset = PICK_CHUNK_LENGTH;
@@ -70,5 +71,11 @@ export async function writeTemporaryFile(bytes: Uint8Array): Promise<string> {
       bytes.subarray(offset, offset + PICK_CHUNK_LENGTH),
     );
   }
+}
+
+/** Stores `bytes` as a picker does, and returns the path. */
+export async function writeTemporaryFile(bytes: Uint8Array): Promise<string> {
+  const path = `${TEMPORARY_DIRECTORY}/${crypto.randomUUID()}`;
+  await writeChunkedFile(path, bytes);
   return path;
 }

@@ -1,28 +1,34 @@
-import type { PickedFile, Pickers } from '../../src/device/pickers';
-import { fileSystem, writeTemporaryFile } from './fileSystem';
+import { copySelection } from '../../src/device/adapters/copySelection';
+import type {
+  PickedFile,
+  Pickers,
+  PickOptions,
+} from '../../src/device/pickers';
+import { fileSystem, writeChunkedFile } from './fileSystem';
 
 async function pickWithInput(
   accept: string,
-  multiple: boolean,
+  { allowsMultiple, maxByteCount }: PickOptions,
 ): Promise<PickedFile[]> {
   const input = document.createElement('input');
-  Object.assign(input, { type: 'file', accept, multiple });
+  Object.assign(input, { type: 'file', accept, multiple: allowsMultiple });
   await new Promise(resolve => {
     input.onchange = resolve;
     input.oncancel = resolve;
     input.click();
   });
-  return Promise.all(
-    Array.from(input.files ?? [], async file => ({
-      name: file.name,
-      path: await writeTemporaryFile(new Uint8Array(await file.arrayBuffer())),
-    })),
-  );
+  const selection = Array.from(input.files ?? [], file => ({
+    name: file.name,
+    size: file.size,
+    copyTo: async (path: string) =>
+      writeChunkedFile(path, new Uint8Array(await file.arrayBuffer())),
+  }));
+  return copySelection(fileSystem, selection, maxByteCount);
 }
 
 export const pickers: Pickers = {
-  pickPhotos: ({ allowsMultiple }) => pickWithInput('image/*', allowsMultiple),
-  pickFiles: ({ allowsMultiple }) => pickWithInput('', allowsMultiple),
+  pickPhotos: options => pickWithInput('image/*', options),
+  pickFiles: options => pickWithInput('', options),
   async saveFile(path, fileName) {
     const link = document.createElement('a');
     link.href = await fileSystem.getFileUri(path);

@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
-import type { PickedFile, Pickers } from '../../src/device/pickers';
+import type {
+  PickedFile,
+  Pickers,
+  PickFailure,
+  PickOptions,
+} from '../../src/device/pickers';
 
 interface FakeFile {
   name: string | null;
   bytes: Uint8Array;
+  /** Makes the copy of this file fail. */
+  failure?: PickFailure;
 }
 
 export class FakePickers implements Pickers {
@@ -22,20 +29,23 @@ export class FakePickers implements Pickers {
     this.cacheDirectory = cacheDirectory;
   }
 
-  pickPhotos(options: { allowsMultiple: boolean }) {
+  pickPhotos(options: PickOptions) {
     return this.pickFiles(options);
   }
 
-  async pickFiles(options: { allowsMultiple: boolean }): Promise<PickedFile[]> {
+  async pickFiles({
+    allowsMultiple,
+    maxByteCount = Infinity,
+  }: PickOptions): Promise<PickedFile[]> {
     await this.openDialog();
-    const files = this.nextFiles.slice(
-      0,
-      options.allowsMultiple ? undefined : 1,
-    );
+    const files = this.nextFiles.slice(0, allowsMultiple ? undefined : 1);
     this.nextFiles = [];
     mkdirSync(this.cacheDirectory, { recursive: true });
-    return files.map(({ name, bytes }) => {
+    return files.map(({ name, bytes, failure }) => {
       const path = `${this.cacheDirectory}/${randomUUID()}`;
+      if (failure || bytes.length > maxByteCount) {
+        return { path, name, failure: failure ?? 'tooLarge' };
+      }
       writeFileSync(path, bytes);
       return { path, name };
     });

@@ -1,17 +1,19 @@
-import { copyFile, moveFile } from '@dr.pogodin/react-native-fs';
+import { copyFile } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   pick,
   saveDocuments,
-  type DocumentPickerResponse,
+  types,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
-import type { PickedFile, Pickers } from '../pickers';
+import { copySelection } from '../adapters/copySelection';
+import type { PickedFile, Pickers, PickOptions } from '../pickers';
 import { getErrorCode } from './errorCode';
-import { toFilePath, toPathComponent } from './filePaths';
+import { toPathComponent } from './filePaths';
 import { fileSystem } from './fileSystem';
+import { movePickerCopies } from './iosPickerCopies';
 
 /** Resolves to null when the user cancels, which the library rejects. */
 async function catchCancellation<T>(dialog: Promise<T>): Promise<T | null> {
@@ -25,46 +27,32 @@ async function catchCancellation<T>(dialog: Promise<T>): Promise<T | null> {
   }
 }
 
-function createTemporaryPath(): string {
-  return `${fileSystem.temporaryDirectory}/${createUuid()}`;
-}
-
-/**
- * iOS hands over a copy, and Android a content URI. The library's own
- * `keepLocalCopy` is not used because it fails on an empty file on Android.
- */
-async function importDocument({
-  uri,
-  name,
-}: DocumentPickerResponse): Promise<PickedFile> {
-  const path = createTemporaryPath();
-  await fileSystem.createDirectory(fileSystem.temporaryDirectory);
-  if (Platform.OS === 'ios') {
-    await moveFile(toFilePath(uri), path, {
-      NSFileProtectionKey: 'NSFileProtectionComplete',
-    });
-  } else {
-    await copyFile(uri, path);
-  }
-  return { path, name };
-}
-
-export const pickFiles: Pickers['pickFiles'] = async ({ allowsMultiple }) => {
+export async function pickDocuments(
+  type: 'allFiles' | 'images',
+  { allowsMultiple, maxByteCount }: PickOptions,
+): Promise<PickedFile[]> {
   const documents = await catchCancellation(
-    pick({ mode: 'import', allowMultiSelection: allowsMultiple }),
+    pick({
+      mode: 'import',
+      type: types[type],
+      allowMultiSelection: allowsMultiple,
+    }),
   );
-  const files: PickedFile[] = [];
-  try {
-    for (const document of documents ?? []) {
-      files.push(await importDocument(document));
-    }
-    return files;
-  } catch (error) {
-    // The caller never learns the paths of the copies made so far.
-    await fileSystem.clearTemporaryFiles();
-    throw error;
+  if (documents === null) {
+    return [];
   }
-};
+  if (Platform.OS === 'ios') {
+    return movePickerCopies(documents, maxByteCount);
+  }
+  // Android hands over content URIs. The library's own `keepLocalCopy` fails on
+  // an empty file.
+  const selection = documents.map(({ uri, name, size }) => ({
+    name,
+    size,
+    copyTo: (path: string) => copyFile(uri, path),
+  }));
+  return copySelection(fileSystem, selection, maxByteCount);
+}
 
 const showSaveDialog: Pickers['saveFile'] = async (path, fileName) => {
   const results = await catchCancellation(
@@ -87,7 +75,7 @@ export const saveFile: Pickers['saveFile'] = async (path, fileName) => {
     return showSaveDialog(path, fileName);
   }
   // iOS ignores `fileName` and proposes the name of the source file.
-  const directory = createTemporaryPath();
+  const directory = `${fileSystem.temporaryDirectory}/${createUuid()}`;
   const namedPath = `${directory}/${toPathComponent(fileName)}`;
   try {
     await fileSystem.createDirectory(directory);

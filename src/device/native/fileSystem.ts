@@ -11,8 +11,8 @@ const privateDirectory =
     ? fileLibrary.LibraryDirectoryPath
     : fileLibrary.DocumentDirectoryPath;
 
-// Both pickers put their copies here: in tmp on iOS, where the path ends in a
-// slash, and in the cache directory on Android.
+// On iOS this is tmp, where the pickers put their copies, and the path ends in a
+// slash. On Android it is the cache directory.
 const systemTemporaryDirectory = fileLibrary.TemporaryDirectoryPath.replace(
   /\/$/,
   '',

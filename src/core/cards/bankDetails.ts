@@ -15,16 +15,27 @@ export interface BankDetail {
   error: string | null;
 }
 
-const IBAN_LABEL = /^IBAN\b(\s*(NUMBER|NO|NR)\b)?[\s.:#]*|^IBAN/;
+/** Quotes, brackets, and U+2446, the transit symbol around a cheque's number. */
+const WRAPPING = /^[\s\p{P}<`\u2446]+|[\s\p{P}>`\u2446]+$/gu;
+/** Words in any language, up to a colon. */
+const CAPTION = /^[^\d:]*:/;
+// "NO" before two digits is Norway's country code.
+const IBAN_LABEL = /^IBAN(?:[\s-]*(?:NUMBER|NUMMER|NR|NO(?!\s*\d{2}))\b)?/;
 // A separator must follow, because a BIC can itself start with "BIC".
-const BIC_LABEL = /^((SWIFT|BIC|CODE)[\s/:#-]+)+/;
-// U+2446 is the transit symbol around the number on a cheque.
+const BIC_LABEL = /^(?:(?:SWIFT|BIC|CODE)[\s/#()-]+)+/;
 const ROUTING_LABEL =
-  /^((ABA|ACH|RTN|ROUTING|TRANSIT|NUMBER|NO)[\s./:#]*)+|\u2446/g;
+  /^(?:(?:ABA|ACH|RTN|WIRE|ROUTING|TRANSIT|NUMBER|NO)[\s./#()]*)+/;
 const ROUTING_WEIGHTS = [3, 7, 1, 3, 7, 1, 3, 7, 1];
 
 function normalizeDetail(text: string, label: RegExp): string {
-  return removeSeparators(normalizeCode(text).toUpperCase().replace(label, ''));
+  const value = normalizeCode(text)
+    .toUpperCase()
+    .replace(WRAPPING, '')
+    .replace(CAPTION, '')
+    .trim()
+    .replace(label, '')
+    .replace(WRAPPING, '');
+  return removeSeparators(value);
 }
 
 function getIbanError(iban: string): string | null {

@@ -44,6 +44,11 @@ export function parseCardExpiry(text: string): CardExpiry | null {
   );
 }
 
+/** Numbers the months consecutively, for comparing. */
+export function toMonthIndex({ month, year }: CardExpiry): number {
+  return year * 12 + month;
+}
+
 /** Returns MM/YY. */
 export function formatCardExpiry({ month, year }: CardExpiry): string {
   return `${String(month).padStart(2, '0')}/${String(year).slice(-2)}`;

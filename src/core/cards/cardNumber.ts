@@ -24,6 +24,8 @@ creditCardType.addCard({
   lengths: [16],
   code: { name: 'CVD', size: 3 },
 });
+// The first type wins a tie, and one of Maestro's ranges covers 508500.
+creditCardType.changeOrder('ruPay', 0);
 
 /** The stored ids that differ from the library's. */
 const NETWORK_IDS: Record<string, string> = {
@@ -36,6 +38,7 @@ interface CardNetwork {
   id: string;
   name: string;
   digitCounts: number[];
+  securityCodeLength: number;
 }
 
 /** Returns null while `digits` match no network, or more than one. */
@@ -46,7 +49,21 @@ export function detectNetwork(digits: string): CardNetwork | null {
   }
   const id = NETWORK_IDS[match.type] ?? match.type;
   const name = id === 'amex' ? 'Amex' : match.niceType;
-  return { id, name, digitCounts: match.lengths };
+  return {
+    id,
+    name,
+    digitCounts: match.lengths,
+    securityCodeLength: match.code.size,
+  };
+}
+
+/** Any length fits while the network of `digits` is unknown. */
+export function fitsSecurityCodeLength(
+  code: string,
+  digits: string | null,
+): boolean {
+  const network = digits ? detectNetwork(digits) : null;
+  return !network || network.securityCodeLength === code.length;
 }
 
 export function extractDigits(text: string): string {

@@ -60,6 +60,13 @@ describe('card number', () => {
     expect(groupCardNumber('3056930009020004')).toBe('3056 9300 0902 0004');
   });
 
+  test.each([
+    ['5085000000000007', 'ruPay'],
+    ['5084990000000000', 'maestro'],
+  ])('%s belongs to %s', (number, expectedNetwork) => {
+    expect(parseCardNumber(number).network).toBe(expectedNetwork);
+  });
+
   test('is grouped while it is typed', () => {
     expect(typeText(formatCardNumberEdit, '378282246310005')).toBe(
       '3782 822463 10005',
@@ -118,6 +125,16 @@ describe('expiry', () => {
 test.each([
   ['iban', 'IBAN NO93 8601 1117 947', 'NO9386011117947'],
   ['iban', 'IBAN no. DE89.3704.0044.0532.0130.00', 'DE89370400440532013000'],
+  ['iban', 'IBAN NO 93 8601 1117 947', 'NO9386011117947'],
+  ['iban', 'DE89 3704 0044 0532 0130 00,', 'DE89370400440532013000'],
+  ['iban', '„DE89 3704 0044 0532 0130 00“', 'DE89370400440532013000'],
+  ['iban', 'IBAN-Nr.: DE89370400440532013000', 'DE89370400440532013000'],
+  ['iban', 'IBAN-Nr. DE89370400440532013000', 'DE89370400440532013000'],
+  ['iban', 'Numéro de compte : «BE68 5390 0754 7034»', 'BE68539007547034'],
+  ['bic', 'BIC (SWIFT): DEUTDEFF', 'DEUTDEFF'],
+  ['bic', 'BIC (SWIFT) DEUTDEFF;', 'DEUTDEFF'],
+  ['routing', 'Routing number (ACH): 021000021', '021000021'],
+  ['routing', 'Wire routing # 021000021.', '021000021'],
   ['bic', 'SWIFT/BIC: deut de ff', 'DEUTDEFF'],
   ['bic', 'BICSBEBB', 'BICSBEBB'],
   ['routing', 'Routing number: 021000021', '021000021'],

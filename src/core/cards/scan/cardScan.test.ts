@@ -5,6 +5,8 @@ import { parseCardLines } from './parseCardLines';
 const FRONT = ['4242 4242 4242 4242', 'VALID THRU 08/29'];
 const BACK = ['AUTHORIZED SIGNATURE', '4242 318'];
 const OTHER_NUMBER = ['5555 5555 5555 4444'];
+const VISA = '4242 4242 4242 4242';
+const AMEX = '3782 822463 10005';
 const EXPIRY = { month: 8, year: 2029 };
 
 const parseLines = lines => parseCardLines(lines, '2027-03-15');
@@ -90,6 +92,62 @@ test.each([
     ['Lost your security code', '0800 555 0142'],
     { securityCode: null },
   ],
+  [
+    'no code from the suffix of a name',
+    [...FRONT, 'JOHN SMITH', 'III'],
+    { securityCode: null },
+  ],
+  [
+    'no code from a word beside a Visa number',
+    [`${VISA} III`],
+    { securityCode: null },
+  ],
+  [
+    'no code from a word beside an Amex number',
+    [`${AMEX} BOSS`],
+    { number: '378282246310005', securityCode: null },
+  ],
+  [
+    'no four-digit code on a Visa card',
+    [`${VISA} 8055`],
+    { securityCode: null },
+  ],
+  ['a bare code with a misread digit', [VISA, '3I8'], { securityCode: '318' }],
+  [
+    'a labelled code read wholly as letters',
+    ['CVV IOI'],
+    { securityCode: '101' },
+  ],
+  [
+    'the four-digit code of an Amex card',
+    [AMEX, 'CID 123', '7391'],
+    { securityCode: '7391' },
+  ],
+  [
+    'a date beside the printed prefix',
+    [VISA, 'VALID THRU', '4242 08/29'],
+    { expiry: EXPIRY },
+  ],
+  [
+    'a date beside a sort code and account',
+    [VISA, '08/29 12-34-56 12345678'],
+    { expiry: EXPIRY },
+  ],
+  [
+    'a near expiry beside a member-since year',
+    [AMEX, 'VALID THRU MEMBER SINCE', '06/27 2015'],
+    { expiry: { month: 6, year: 2027 }, securityCode: null },
+  ],
+  [
+    'a near expiry after a member-since year',
+    [VISA, 'MEMBER SINCE 19', '06/27'],
+    { expiry: { month: 6, year: 2027 } },
+  ],
+  [
+    'no expiry from a start date beside a sort code',
+    [VISA, 'VALID FROM', '02/26 12-34-56'],
+    { expiry: null },
+  ],
 ])('reads %s', (_, lines, expected) => {
   expect(parseLines(lines)).toMatchObject(expected);
 });
@@ -120,4 +178,21 @@ test('drops the details of the first card when another is shown', () => {
     expiry: null,
     securityCode: null,
   });
+});
+
+describe.each([
+  ['front', (front, back) => scanFrames(front, front, back, back)],
+  ['back', (front, back) => scanFrames(back, back, front, front)],
+])('with the %s shown first', (_, scanSides) => {
+  test('the date of manufacture does not become the expiry', () => {
+    expect(scanSides(FRONT, [...BACK, 'IDEMIA 10/24']).expiry).toEqual(EXPIRY);
+  });
+
+  test('the back of an Amex card does not give its code', () => {
+    expect(scanSides([AMEX, '7391'], ['123']).securityCode).toBe('7391');
+  });
+});
+
+test('drops a three-digit code once the number turns out to be Amex', () => {
+  expect(scanFrames(['123'], ['123'], [AMEX], [AMEX]).securityCode).toBeNull();
 });

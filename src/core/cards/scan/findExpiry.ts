@@ -1,12 +1,18 @@
-import { parseCardExpiry, type CardExpiry } from '../cardExpiry';
-import { findCardNumber } from './findCardNumber';
+import { parseCardExpiry, toMonthIndex, type CardExpiry } from '../cardExpiry';
 
 const SLASH_DATE = /(?<![\d/])\d{1,2} ?\/ ?(?:20)?\d{2}(?![\d/])/;
 const DASH_DATE = /(?<!\d[ ./-]?)\d{2}[.-](?:20)?\d{2}(?![./-]?\d)/;
 const DATE = new RegExp(`${SLASH_DATE.source}|${DASH_DATE.source}`, 'g');
-const START_LABEL = /FROM|SINCE|ISSUE|START|DESDE|DEPUIS|\bAB\b/gi;
+const START_LABEL = /FROM|SINCE|ISSUE|START|DESDE|DEPUIS|\bAB\b/i;
 const END_LABEL = /THRU|THROUGH|EXP|UNTIL|\bEND|\bBIS\b|HASTA|VENCE|\bFIN\b/i;
 const LABEL = new RegExp(`${START_LABEL.source}|${END_LABEL.source}`, 'gi');
+/** A bare year after its label, or below it beside the expiry. */
+const YEAR_VALUE =
+  /[ :]*(?:\n(?:\d{2}\/\d{2} )?)?(?:19|20)?\d{2}(?!\d| ?[/.-])/;
+const START_LABEL_WITHOUT_YEAR = new RegExp(
+  `(?:${START_LABEL.source})(?!${YEAR_VALUE.source})`,
+  'gi',
+);
 const MAX_YEAR_DISTANCE = 20;
 /** A card can be issued this long before it becomes valid. */
 const MAX_START_LEAD_MONTH_COUNT = 6;
@@ -15,23 +21,22 @@ export function removeDates(line: string): string {
   return line.replace(DATE, '').replace(/ +/g, ' ').trim();
 }
 
-function toMonthIndex({ month, year }: CardExpiry): number {
-  return year * 12 + month;
-}
-
 /** Rejects opening hours, phone numbers and a slash misread in the card number. */
-function isDateInContext(dateText: string, line: string): boolean {
+function isDateInContext(
+  dateText: string,
+  line: string,
+  hasCardNumber: boolean,
+): boolean {
   const remainder = removeDates(line);
   if (remainder === '' || remainder.match(LABEL)) {
     return true;
   }
   return (
-    /^\d{2} ?\//.test(dateText) &&
-    (!/\d{4}/.test(remainder) || findCardNumber([remainder]) !== null)
+    /^\d{2} ?\//.test(dateText) && (hasCardNumber || !/\d{4}/.test(remainder))
   );
 }
 
-function listDates(lines: string[]) {
+function listDates(lines: string[], hasCardNumber: boolean) {
   return lines.flatMap((line, lineIndex) =>
     [...line.matchAll(DATE)].flatMap(({ 0: dateText, index }) => {
       const expiry = parseCardExpiry(dateText);
@@ -40,7 +45,7 @@ function listDates(lines: string[]) {
         line.slice(0, index),
       ].join('\n');
       const label = textBefore.match(LABEL)?.pop();
-      return expiry && isDateInContext(dateText, line)
+      return expiry && isDateInContext(dateText, line, hasCardNumber)
         ? [{ expiry, label }]
         : [];
     }),
@@ -51,8 +56,9 @@ function listDates(lines: string[]) {
 export function findExpiry(
   lines: string[],
   currentMonth: CardExpiry,
+  hasCardNumber: boolean,
 ): CardExpiry | null {
-  const dates = listDates(lines)
+  const dates = listDates(lines, hasCardNumber)
     .filter(
       ({ expiry }) =>
         Math.abs(expiry.year - currentMonth.year) <= MAX_YEAR_DISTANCE,
@@ -64,7 +70,8 @@ export function findExpiry(
   if (!latest) {
     return null;
   }
-  const startLabelCount = lines.join('\n').match(START_LABEL)?.length ?? 0;
+  const startLabelCount =
+    lines.join('\n').match(START_LABEL_WITHOUT_YEAR)?.length ?? 0;
   const isStartDate =
     dates.length <= startLabelCount &&
     !END_LABEL.test(latest.label ?? '') &&

@@ -1,8 +1,8 @@
-import { detectNetwork } from '../cardNumber';
+import { detectNetwork, fitsSecurityCodeLength } from '../cardNumber';
 import type { NumberMatch } from './findCardNumber';
 
 const LABELLED_CODE =
-  /\b(?:(?:CV[VCND]|CAV)(?:2(?!\d\d\b))?|CID|CSC|SEC(?:URITY|\.)?\s*CODE|CRYPTOGRAMME|PRÜFNUMMER)[\s:.#-]*(\d{3,4})(?![\d/-]| \d)/i;
+  /\b(?:(?:CV[VCND]|CAV)(?:2(?!\d\d\b))?|CID|CSC|SEC(?:URITY|\.)?\s*CODE|CRYPTOGRAMME|PRÜFNUMMER)[\s:.#-]*(\d{3,4})(?![\d/-]| \d)/gi;
 /** The last four digits of the card number, then the code. */
 const SIGNATURE_PANEL = /^(\d{4}) (\d{3})$/;
 
@@ -25,7 +25,7 @@ function findAmexCode(lines: string[], digits: string, currentYear: number) {
   );
 }
 
-function findUnlabelledCode(lines: string[], digits: string | undefined) {
+function findThreeDigitCode(lines: string[], digits: string | undefined) {
   for (const line of lines) {
     const [, lastFour, code] = SIGNATURE_PANEL.exec(line) ?? [];
     if (lastFour && code && (digits?.endsWith(lastFour) ?? true)) {
@@ -36,25 +36,41 @@ function findUnlabelledCode(lines: string[], digits: string | undefined) {
 }
 
 /** Many cards repeat their first four digits in small print. */
-function getTrailingCode(number: NumberMatch | null): string | undefined {
-  const code = number?.trailingCode;
-  return code === number?.digits.slice(0, 4) ? undefined : code;
+function findTrailingCode(lines: string[], number: NumberMatch) {
+  const { digits, trailingCode, lineIndexes } = number;
+  const groups = lineIndexes.flatMap(index => lines[index]?.split(/\D+/) ?? []);
+  return groups.find(
+    group =>
+      group === trailingCode &&
+      group !== digits.slice(0, 4) &&
+      fitsSecurityCodeLength(group, digits),
+  );
 }
 
-export function findSecurityCode(
+export function findLabelledCode(
+  lines: string[],
+  number: NumberMatch | null,
+): string | undefined {
+  return [...lines.join('\n').matchAll(LABELLED_CODE)]
+    .map(([, code = '']) => code)
+    .find(code => fitsSecurityCodeLength(code, number?.digits ?? null));
+}
+
+export function findUnlabelledCode(
   lines: string[],
   number: NumberMatch | null,
   currentYear: number,
 ): string | null {
-  const knownCode =
-    LABELLED_CODE.exec(lines.join('\n'))?.[1] ?? getTrailingCode(number);
-  if (knownCode) {
-    return knownCode;
+  if (!number) {
+    return findThreeDigitCode(lines, undefined);
   }
   const otherLines = lines.filter(
-    (_, index) => !number?.lineIndexes.includes(index),
+    (_, index) => !number.lineIndexes.includes(index),
   );
-  return number && detectNetwork(number.digits)?.id === 'amex'
-    ? findAmexCode(otherLines, number.digits, currentYear)
-    : findUnlabelledCode(otherLines, number?.digits);
+  return (
+    findTrailingCode(lines, number) ??
+    (detectNetwork(number.digits)?.id === 'amex'
+      ? findAmexCode(otherLines, number.digits, currentYear)
+      : findThreeDigitCode(otherLines, number.digits))
+  );
 }

@@ -59,6 +59,9 @@ test.each([
   ['ean13', '\u202a４００６３８１-３３３９３１\u202c', '4006381333931'],
   ['ean8', '٩٦٣٨٥٠٧٤', '96385074'],
   ['code128', '\ufeffMu\u0308ller', 'Müller'],
+  ['code128', '1234\u00a05678\u202f90', '1234 5678 90'],
+  ['code128', 'ＡＢ１２–34', 'AB12-34'],
+  ['code128', '½µ²', '½µ²'],
   ['code39', ' *ab–12* ', 'AB-12'],
 ])('%s reads the pasted text %j', (format, text, content) => {
   expect(parseBarcodeContent(format, text)).toEqual({ isValid: true, content });
@@ -77,6 +80,14 @@ test.each([
   ],
 ])('%s names what is wrong with %j', (format, text, message) => {
   expect(parseBarcodeContent(format, text).message).toBe(message);
+});
+
+test('encodes once for simultaneous requests with the same content', async () => {
+  const [first, second] = await Promise.all([
+    encodeBarcode('aztec', 'ticket'),
+    encodeBarcode('aztec', 'ticket'),
+  ]);
+  expect(second.modules).toBe(first.modules);
 });
 
 test('prints EAN-13 in its groups', () => {

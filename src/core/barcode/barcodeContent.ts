@@ -28,6 +28,8 @@ const UNSUPPORTED_CHARACTERS = {
   matrix: /[\ud800-\udfff]/u,
 };
 
+const DASH_OR_FULL_WIDTH_ASCII = /[\p{Pd}\u2212\uff01-\uff5e]/gu;
+
 export function createFailure(
   reason: BarcodeFailure['reason'],
   message: string,
@@ -111,6 +113,15 @@ function toAsciiUpperCase(text: string): string {
   return text.replace(/[a-z]/g, letter => letter.toUpperCase());
 }
 
+/** `normalizeCode` on the whole text would also rewrite Latin-1's "½" and "µ". */
+function normalizeCode128(text: string): string {
+  return normalizeDigits(removeInvisibleCharacters(text))
+    .normalize('NFC')
+    .replace(/\p{Zs}/gu, ' ')
+    .replace(DASH_OR_FULL_WIDTH_ASCII, normalizeCode)
+    .trim();
+}
+
 function parseCodabar(text: string): ContentResult {
   const typed = toAsciiUpperCase(normalizeCode(text)).replace(/\s/g, '');
   const [, start = '', data = '', stop = ''] =
@@ -150,15 +161,20 @@ export function parseBarcodeContent(
       );
       return checkCharacters(format, content, UNSUPPORTED_CHARACTERS.code39);
     }
-    case 'code128': {
-      const content = normalizeDigits(removeInvisibleCharacters(text))
-        .normalize('NFC')
-        .trim();
-      return checkCharacters(format, content, UNSUPPORTED_CHARACTERS.code128);
-    }
+    case 'code128':
+      return checkCharacters(
+        format,
+        normalizeCode128(text),
+        UNSUPPORTED_CHARACTERS.code128,
+      );
     default:
       return checkCharacters(format, text, UNSUPPORTED_CHARACTERS.matrix);
   }
+}
+
+/** Cards print their number in groups, but rarely encode the separators. */
+export function hasDigitGrouping(content: string): boolean {
+  return /^\d+(?:[ -]+\d+)+$/.test(content);
 }
 
 /** Returns `content` as it is printed under the bars. */

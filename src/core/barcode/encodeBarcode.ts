@@ -25,6 +25,9 @@ const UTF8_MARKER = '^ECI000026';
 const CAPACITY_ERROR =
   /TooLong|TooMuchData|NoValidSymbol|insufficientCapacity/i;
 
+/** An editor and its preview request the same symbol, which can take seconds. */
+const pendingEncodings = new Map<string, Promise<BarcodeModules | null>>();
+
 function createEncoderOptions(format: BarcodeFormat, content: string) {
   const { encoderId: bcid, isLinear } = BARCODE_SPECS[format];
   if (isLinear || !/[\u0080-\uffff]/.test(content)) {
@@ -90,6 +93,15 @@ async function encodeModules(
   }
 }
 
+function encodeModulesOnce(format: BarcodeFormat, content: string) {
+  const key = `${format}:${content}`;
+  const encoding =
+    pendingEncodings.get(key) ??
+    encodeModules(format, content).finally(() => pendingEncodings.delete(key));
+  pendingEncodings.set(key, encoding);
+  return encoding;
+}
+
 /** Validates typed, pasted or stored `text`, and encodes it as plain JSON. */
 export async function encodeBarcode(
   format: BarcodeFormat,
@@ -99,7 +111,7 @@ export async function encodeBarcode(
   if (!parsed.isValid) {
     return parsed;
   }
-  const modules = await encodeModules(format, parsed.content);
+  const modules = await encodeModulesOnce(format, parsed.content);
   if (!modules) {
     const values = { format: getFormatName(format) };
     return createFailure('length', t('barcode.errors.tooLong', values));

@@ -10,6 +10,10 @@ const UNNAMED = { title: '', website: '', username: '' };
 test.each([
   [{ website: 'HTTPS://www.Example.com/login?next=1' }, 'example.com'],
   [{ website: 'https://alex:secret@example.com/' }, 'example.com'],
+  [{ website: '192.168.1.1:8080/admin' }, '192.168.1.1'],
+  [{ website: 'http://[::1]:3000' }, '[::1]'],
+  [{ website: 'Пример.рф/вход' }, 'пример.рф'],
+  [{ website: 'Streamly' }, 'Streamly'],
   [{ website: 'My router' }, 'My router'],
   [{ website: 'shop.example', totp: buildTotp({ issuer: 'Shop' }) }, 'Shop'],
   [{ username: 'alex' }, 'alex'],

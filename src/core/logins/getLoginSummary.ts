@@ -1,14 +1,19 @@
-import { getHostname } from 'tldts';
-
 import { t } from '../../i18n';
 import type { Login, LoginRecord } from '../../models/logins';
 
 type LoginNames = Pick<Login, 'website' | 'username' | 'totp'>;
 
+// Not tldts, whose import evaluates the whole Public Suffix List.
+const HOST =
+  /^(?:[a-z][a-z\d+.-]*:\/\/)?(?:[^/?#]*@)?(\[[\da-f:]+\]|[^\s/?#:]+)(?::\d*)?(?:[/?#]|$)/i;
+
 /** The host without "www.", or the text itself if it is not an address. */
 export function formatWebsite(website: string): string {
   const text = website.trim();
-  return (getHostname(text) ?? text).replace(/^www\./, '');
+  const host = HOST.exec(text)?.[1];
+  return host?.includes('.')
+    ? host.toLowerCase().replace(/^www\./, '')
+    : (host ?? text);
 }
 
 /** The title of a login whose owner typed none. */

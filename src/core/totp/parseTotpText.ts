@@ -6,6 +6,11 @@ import {
 } from '../../models/logins';
 import { normalizeDigits } from '../text/normalizeDigits';
 import { normalizeBase32 } from './base32';
+import {
+  containsWords,
+  removeCaption,
+  USUAL_SECRET_LENGTH,
+} from './secretWords';
 import { decodePercentEscapes, splitOtpauthUri } from './splitOtpauthUri';
 
 const OPTION_NAMES = ['algorithm', 'digits', 'period'] as const;
@@ -40,21 +45,22 @@ export type TotpParseResult =
 
 /** Two base32 characters are the fewest that hold a byte. */
 const MIN_SECRET_LENGTH = 2;
-/** 80 bits, the shortest secret that services commonly issue. */
-const USUAL_SECRET_LENGTH = 16;
 
 /** White space, quotes and brackets that are selected along with the text. */
 const WRAPPING = /^[\s\p{Cf}"'`“”‘’<]+|[\s\p{Cf}"'`“”‘’>]+$/gu;
 const OTPAUTH_SCHEME = /(?:^|\s)(?:apple-)?otpauth:/i;
 /** A link that was copied out of another address's query. */
 const ESCAPED_URI = /^otpauth%3A.*/i;
-const SECRET_CAPTION = /^(?:secret|(?:secret |setup )?key)\s*(?::|=(?=\w))/i;
 /** Another URI scheme, a web or mail address, or JSON. */
 const OTHER_CONTENT = /^[a-z][a-z\d+.-]*:|\w\.[a-z]{2,}(?:[/?]|$)|^[{[]/i;
-/** Words after a link would otherwise read as further groups of its secret. */
-const SECRET_WITH_WORDS = /secret=[A-Z2-7=]+\s[^&=]*[a-z][^&=]*$/;
+/** A line of words after a link. Its case tells it from a wrapped secret. */
+const SECRET_WITH_WORDS =
+  /secret=(?:[A-Z2-7=]+\s[^&=]*[a-z]|[a-z2-7=]+\s[^&=]*[A-Z])[^&=]*$/;
 /** The code that a service asks for, which can also be valid base32. */
 const ONE_TIME_CODE = /^\d{6,8}$/;
+
+/** Letters with a space or a lower-case letter among them, and no digit. */
+const PLAIN_WORDS = /^(?![A-Z]+\s*$)[A-Za-z\s-]+$/;
 
 /** Returns undefined unless `text` is a whole number above 0. */
 export function parsePositiveInteger(text: string): number | undefined {
@@ -79,7 +85,8 @@ function parseBareSecret(text: string): TotpParseResult {
   if (
     !secret ||
     secret.length < MIN_SECRET_LENGTH ||
-    ONE_TIME_CODE.test(secret)
+    ONE_TIME_CODE.test(secret) ||
+    containsWords(text)
   ) {
     return createFailure('invalidSecret');
   }
@@ -148,7 +155,7 @@ export function parseTotpText(input: string): TotpParseResult {
   if (uri !== undefined) {
     return parseOtpauthUri(uri);
   }
-  const secretText = text.replace(SECRET_CAPTION, '');
+  const secretText = removeCaption(text);
   return OTHER_CONTENT.test(secretText)
     ? createFailure('notOtpauth')
     : parseBareSecret(secretText);
@@ -166,5 +173,7 @@ export function isShortBareSecret(result: TotpParseResult): boolean {
 /** Like `parseTotpText`, but takes a QR code's words for unrelated content. */
 export function parseScannedTotp(text: string): TotpParseResult {
   const result = parseTotpText(text);
-  return isShortBareSecret(result) ? createFailure('notOtpauth') : result;
+  return isShortBareSecret(result) || PLAIN_WORDS.test(text)
+    ? createFailure('notOtpauth')
+    : result;
 }

@@ -50,7 +50,14 @@ function parseLabel(rawLabel: string, issuerParameter: string) {
     parts = splitOnce(label, label.indexOf(':'));
   }
   const [labelIssuer = '', account = ''] = parts.map(part => part.trim());
-  return { issuer: issuerParameter || labelIssuer, account };
+  // An unescaped "&" or "+" cuts the parameter short, as in AT&T and Disney+.
+  const isTruncated =
+    labelIssuer.startsWith(issuerParameter) &&
+    /^\s*[&+]/.test(labelIssuer.slice(issuerParameter.length));
+  return {
+    issuer: issuerParameter && !isTruncated ? issuerParameter : labelIssuer,
+    account,
+  };
 }
 
 /**

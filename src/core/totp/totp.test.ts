@@ -47,17 +47,27 @@ test.each([
   ['with typographic dashes', 'XVUM–UZK6‑72OL—XRF2'],
   ['in full-width characters', 'ＸＶＵＭＵＺＫ６７２ＯＬＸＲＦ２'],
   ['after a caption', `Setup key: ${SECRET}`],
+  ['after a caption without a colon', 'Secret key XVUM UZK6 72OL XRF2'],
+  ['after one word of caption', `Key ${SECRET}`],
+  ['in a sentence', 'Your key is xvum uzk6 72ol xrf2'],
+  ['in groups of three', 'xvu muz k67 2ol xrf 2'],
+  ['with a space left out', 'XVUM UZK672OL XRF2'],
+  ['in mixed case', 'xvum UZK6 72ol XRF2'],
+  ['with spaced dashes', 'XVUM - UZK6 - 72OL - XRF2'],
   ['as a parameter', `secret=${SECRET}`],
 ])('reads a secret %s like the clean secret', (_, text) => {
   expect(parseTotpText(text)).toEqual(parseTotpText(SECRET));
 });
 
-test.each(['C# Club', 'Who? Ltd'])('keeps the unescaped issuer %s', issuer => {
-  const text = `otpauth://totp/${issuer}:al?secret=${SECRET}&issuer=${issuer}`;
-  expect(parseTotpText(text)).toMatchObject({
-    totp: { issuer, account: 'al' },
-  });
-});
+test.each(['C# Club', 'Who? Ltd', 'AT&T', 'Disney+', 'Salt & Pepper'])(
+  'keeps the unescaped issuer %s',
+  issuer => {
+    const text = `otpauth://totp/${issuer}:al?secret=${SECRET}&issuer=${issuer}`;
+    expect(parseTotpText(text)).toMatchObject({
+      totp: { issuer, account: 'al' },
+    });
+  },
+);
 
 test.each([
   ['a one-time code', '234 567', 'invalidSecret'],
@@ -71,6 +81,21 @@ test.each([
     `otpauth://totp/a?secret=${SECRET}\nThanks`,
     'invalidSecret',
   ],
+  [
+    'words after a link’s lower-case secret',
+    'otpauth://totp/a?secret=xvumuzk672olxrf2 and more',
+    'invalidSecret',
+  ],
+  [
+    'a line after a link’s lower-case secret',
+    'otpauth://totp/a?secret=xvumuzk672olxrf2\nThanks',
+    'invalidSecret',
+  ],
+  ['a word before a secret', `GITHUB ${SECRET}`, 'invalidSecret'],
+  ['a word after a secret', 'xvumuzk672olxrf2 copy', 'invalidSecret'],
+  ['a word as long as a group', 'XVUM UZK6 72OL XRF2 Copy', 'invalidSecret'],
+  ['words before groups', 'enter this xvum uzk6 72ol xrf2', 'invalidSecret'],
+  ['a sentence', 'Welcome to our restaurant', 'invalidSecret'],
   ['two links', `${URI}\n${URI}`, 'multipleLinks'],
   ['a Wi-Fi code', 'WIFI:T:WPA;S:Home;P:secret;;', 'notOtpauth'],
   ['an address without a scheme', 'www.example.com/2fa', 'notOtpauth'],
@@ -79,8 +104,38 @@ test.each([
   expect(parseTotpText(text)).toEqual({ valid: false, reason });
 });
 
-test('refuses a scanned word that happens to be base32', () => {
-  expect(parseScannedTotp('Table four')).toEqual({
+test('keeps the issuer parameter when the label only extends it', () => {
+  const text = `otpauth://totp/Shop%20Ltd:al?secret=${SECRET}&issuer=Shop`;
+  expect(parseTotpText(text)).toMatchObject({ totp: { issuer: 'Shop' } });
+});
+
+test('accepts any secret in groups of one length', () => {
+  fc.assert(
+    fc.property(
+      fc.stringMatching(/^(?:[A-Z2-7]{16,64}|[a-z2-7]{16,64})$/),
+      fc.integer({ min: 2, max: 10 }),
+      (secret, groupLength) => {
+        const groups = secret.match(new RegExp(`.{1,${groupLength}}`, 'g'));
+        expect(parseTotpText(groups.join(' '))).toMatchObject({
+          totp: { secret: secret.toUpperCase() },
+        });
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('accepts a scanned bare secret', () => {
+  expect(parseScannedTotp(SECRET)).toMatchObject({ totp: { secret: SECRET } });
+});
+
+test.each([
+  'Table 24',
+  'Welcome to our restaurant',
+  'FREE WIFI OVER HERE',
+  'Donaudampfschifffahrt',
+])('refuses the scanned words %j', text => {
+  expect(parseScannedTotp(text)).toEqual({
     valid: false,
     reason: 'notOtpauth',
   });

@@ -96,7 +96,7 @@ export const logins = {
         missingSecret:
           'The setup key is missing. Copy it from the service again.',
         invalidSecret:
-          'The setup key is mistyped or incomplete. It has only the letters A to Z and the digits 2 to 7.',
+          'The setup key is mistyped, or has other words around it. A key has only the letters A to Z and the digits 2 to 7.',
         unsupportedType:
           'This is a counter-based code, or a service’s own kind. Clasp makes standard time-based codes.',
         migrationLink:

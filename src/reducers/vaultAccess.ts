@@ -73,9 +73,8 @@ export function createVaultAccess(deviceServices: Services): VaultAccess {
     const store = createVaultStore({ services, session });
     try {
       await store.dispatch(loadVault());
-    } catch {
-      await Promise.allSettled([session.close()]);
-      setState({ status: 'fault', fault: 'storageUnreadable' });
+    } catch (error) {
+      setState(await manager.closeAfterFailedLoad(session, error));
       return;
     }
     setState({ status: 'unlocked', session, store, startRoutes });

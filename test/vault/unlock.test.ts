@@ -236,7 +236,7 @@ describe('stored databases', () => {
   ])('%s', (_name, damageFile) => {
     test('vault database is a fault, not an empty vault', async () => {
       damageFile(device.getPath('main/vault.sqlite'));
-      expect(await unlock()).toEqual(createFault('storageUnreadable'));
+      expect(await unlock()).toEqual(createFault('vaultDamaged'));
     });
 
     test('header is a fault, not onboarding', async () => {

@@ -4,6 +4,12 @@ import Sqlite from 'better-sqlite3';
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildEveryRecord,
+  createBackupFile,
+} from '../../../test/backup/backupHarness';
+import { pickBackup, submitPassphrase } from '../../../test/backup/backupSteps';
+import { buildNote } from '../../../test/builders/buildNote';
+import {
   enterPasscode,
   pressButton,
   renderLockedApp,
@@ -11,11 +17,16 @@ import {
   unlockApp,
 } from '../../../test/support/renderApp';
 import {
+  choosePasscode,
   completeOnboarding,
   findHome,
   NEW_PASSCODE,
 } from '../../../test/support/securitySteps';
-import { MAIN_PASSCODE } from '../../../test/support/setUpVault';
+import {
+  DECOY_PASSCODE,
+  MAIN_PASSCODE,
+  readStoredVault,
+} from '../../../test/support/setUpVault';
 
 async function renderUnreadableKey() {
   const services = await renderLockedApp();
@@ -71,17 +82,72 @@ test('a failed start-over is reported', async () => {
   expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
 });
 
-test('a vault that is unreadable at unlock offers to start over', async () => {
-  const { fileSystem } = await renderLockedApp();
+async function renderDamagedVault(vaultId: string, passcode: string) {
+  const services = await renderLockedApp({
+    records: [buildNote()],
+    hasDecoy: true,
+  });
   writeFileSync(
-    `${fileSystem.dataDirectory}/main/vault.sqlite`,
+    `${services.fileSystem.dataDirectory}/${vaultId}/vault.sqlite`,
     'x'.repeat(8192),
   );
-  await enterPasscode(MAIN_PASSCODE);
-  await screen.findByText('Your vault can’t be read');
+  await enterPasscode(passcode);
+  await screen.findByText('Your vault is damaged');
+  return services;
+}
+
+test('a vault that is unreadable at unlock offers to start over', async () => {
+  await renderDamagedVault('main', MAIN_PASSCODE);
   await startOver();
 
   expect(await screen.findByText('Create my vault')).toBeOnTheScreen();
+});
+
+test('a backup replaces a damaged vault', async () => {
+  const bytes = await createBackupFile(buildEveryRecord);
+  const services = await renderDamagedVault('main', MAIN_PASSCODE);
+  await pickBackup(services, bytes);
+  await submitPassphrase();
+  await pressButton('Continue');
+  await pressButton('Erase and restore');
+  await choosePasscode(NEW_PASSCODE);
+
+  expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+});
+
+test('starting over from a damaged decoy keeps the main vault', async () => {
+  const services = await renderDamagedVault('decoy', DECOY_PASSCODE);
+  await startOver();
+  await completeOnboarding(NEW_PASSCODE);
+
+  expect((await readStoredVault(services)).records).toHaveLength(1);
+});
+
+test('damage that shows only while the vault loads offers to start over', async () => {
+  const { fileSystem } = await renderLockedApp();
+  const vault = new Sqlite(`${fileSystem.dataDirectory}/main/vault.sqlite`);
+  vault.exec('DROP TABLE entries');
+  vault.close();
+  await enterPasscode(MAIN_PASSCODE);
+  await startOver();
+
+  expect(await screen.findByText('Create my vault')).toBeOnTheScreen();
+});
+
+test('a transient error while the vault loads never offers to erase', async () => {
+  const { fileSystem } = await renderLockedApp();
+  const listDirectory = fileSystem.listDirectory.bind(fileSystem);
+  jest
+    .spyOn(fileSystem, 'listDirectory')
+    .mockImplementation(path =>
+      path.endsWith('/files')
+        ? Promise.reject(new Error('EIO'))
+        : listDirectory(path),
+    );
+  await enterPasscode(MAIN_PASSCODE);
+  await screen.findByText('Clasp couldn’t finish that');
+
+  expect(screen.queryByText('Start over')).toBeNull();
 });
 
 test('a newer format asks for an update and never offers to erase', async () => {

@@ -12,10 +12,12 @@ import { useToast } from '../../hooks/useToast';
 import { useVaultAccess } from '../../hooks/useVaultAccess';
 import { t } from '../../i18n';
 
-// An update or free space opens the vault again, so those never offer to erase.
+// An update, free space or a retry opens the vault, so those offer no erasing.
 const FAULTS: Record<VaultFault, { icon: IconName; canStartOver: boolean }> = {
   deviceKeyUnreadable: { icon: 'key-alert-outline', canStartOver: true },
   storageUnreadable: { icon: 'file-alert-outline', canStartOver: true },
+  vaultDamaged: { icon: 'file-alert-outline', canStartOver: true },
+  unexpectedError: { icon: 'alert-circle-outline', canStartOver: false },
   newerFormat: { icon: 'update', canStartOver: false },
   storageFull: { icon: 'database-alert-outline', canStartOver: false },
 };

@@ -4,7 +4,8 @@ import { createTaskQueue } from '../createTaskQueue';
 import { CancelledError } from '../errors';
 import { areBytesEqual } from '../areBytesEqual';
 import { UNAVAILABLE, withBiometricKey } from './biometricAttempt';
-import { catchFault } from './faults';
+import { eraseUnreadableInstall } from './eraseUnreadableInstall';
+import { catchFault, isDatabaseDamage, VaultFaultError } from './faults';
 import {
   initializeInstall,
   isNewInstall,
@@ -57,6 +58,8 @@ export function createVaultManager(
   const { fileSystem, keyStore } = services;
   const enqueue = createTaskQueue();
   let openVault: { session: VaultSession; dataKey: Uint8Array } | undefined;
+  /** The vault that was found damaged after its passcode or key matched. */
+  let damagedVaultId: VaultId | undefined;
 
   function withContext<T>(action: (context: SlotContext) => Promise<T>) {
     return withHeaderContext(services, context =>
@@ -65,7 +68,10 @@ export function createVaultManager(
   }
 
   function runOperation<T>(operation: () => Promise<T>) {
-    return enqueue(() => catchFault(fileSystem, operation()));
+    return enqueue(() => {
+      damagedVaultId = undefined;
+      return catchFault(fileSystem, operation());
+    });
   }
 
   function closeSession() {
@@ -99,6 +105,21 @@ export function createVaultManager(
     });
   }
 
+  function throwOpenFault(vaultId: VaultId, error: unknown): never {
+    if (!isDatabaseDamage(error)) {
+      throw error;
+    }
+    damagedVaultId = vaultId;
+    throw new VaultFaultError('vaultDamaged', String(error));
+  }
+
+  async function wipeVault(context: SlotContext, vaultId: VaultId) {
+    await eraseSlot(context, vaultId);
+    await closeSession();
+    await ignoreFailure(finishCleanup(context));
+    return SUCCESS;
+  }
+
   async function startSession(vaultId: VaultId, dataKey: Uint8Array) {
     await closeSession();
     try {
@@ -107,7 +128,7 @@ export function createVaultManager(
       return { ...SUCCESS, session };
     } catch (error) {
       dataKey.fill(0);
-      throw error;
+      throwOpenFault(vaultId, error);
     }
   }
 
@@ -193,6 +214,12 @@ export function createVaultManager(
         ),
       ),
 
+    closeAfterFailedLoad: (session, error) =>
+      runOperation(async () => {
+        await ignoreFailure(session.close());
+        return throwOpenFault(session.vaultId, error);
+      }),
+
     verifyBiometrics: (session, prompt) =>
       runOperation(() =>
         withContext(context =>
@@ -240,24 +267,16 @@ export function createVaultManager(
       }),
 
     wipe: (session, passcode) =>
-      runWithPasscode(session, passcode, async context => {
-        await eraseSlot(context, session.vaultId);
-        await closeSession();
-        await ignoreFailure(finishCleanup(context));
-        return SUCCESS;
-      }),
+      runWithPasscode(session, passcode, context =>
+        wipeVault(context, session.vaultId),
+      ),
 
     startOver: () =>
       enqueue(async () => {
-        await closeSession();
-        // The data goes last, so an interruption leaves a fault that offers to
-        // start over again.
-        await keyStore.deleteDeviceSecret();
-        await keyStore.deleteBiometricKey();
-        for (const vaultId of VAULT_IDS) {
-          await onVaultErased(vaultId);
-        }
-        await fileSystem.remove(fileSystem.dataDirectory);
+        const vaultId = damagedVaultId;
+        await (vaultId
+          ? withContext(context => wipeVault(context, vaultId))
+          : eraseUnreadableInstall(services, { onVaultErased }));
       }),
   };
 }

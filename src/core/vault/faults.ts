@@ -12,6 +12,21 @@ export class VaultFaultError extends Error {
   }
 }
 
+export class DamagedDatabaseError extends Error {
+  override name = 'DamagedDatabaseError';
+}
+
+/** SQLite's messages for a file's content, as opposed to a failed access. */
+const SQLITE_DAMAGE_MESSAGE = /not a database|malformed|no such table/i;
+
+/** Only damage may lead to an offer to erase: any other error can be transient. */
+export function isDatabaseDamage(error: unknown): boolean {
+  return (
+    error instanceof DamagedDatabaseError ||
+    SQLITE_DAMAGE_MESSAGE.test(String(error))
+  );
+}
+
 /** Awaits `operation`, and turns its failure into the fault that caused it. */
 export async function catchFault<T>(
   fileSystem: FileSystem,
@@ -26,7 +41,7 @@ export async function catchFault<T>(
     const isFull = await isStorageFull(fileSystem, error);
     return {
       status: 'fault',
-      fault: isFull ? 'storageFull' : 'storageUnreadable',
+      fault: isFull ? 'storageFull' : 'unexpectedError',
     };
   }
 }

@@ -2,6 +2,7 @@ import type { Argon2Parameters } from '../../device/crypto';
 import type { Database, SqlRow, SqlStatement } from '../../device/database';
 import { VAULT_IDS, type VaultId } from '../../models/vaultId';
 import type { Backoff } from './backoff';
+import { DamagedDatabaseError } from './faults';
 import { SET_FORMAT_VERSION } from './sqlite';
 
 export interface Header {
@@ -103,7 +104,7 @@ export async function readHeader(database: Database): Promise<Header> {
   const main = slots.find(slot => slot.vault_id === 'main');
   const decoy = slots.find(slot => slot.vault_id === 'decoy');
   if (!row || !main || !decoy) {
-    throw new Error('header or key_slots is missing a row');
+    throw new DamagedDatabaseError('header or key_slots is missing a row');
   }
   // The tables are STRICT, so SQLite guarantees each column's type.
   return {

@@ -4,6 +4,7 @@ import type { FileSystem } from '../../device/fileSystem';
 import type { StorageServices } from '../../device/services';
 import { VAULT_IDS } from '../../models/vaultId';
 import { NO_BACKOFF } from './backoff';
+import { isDatabaseDamage, VaultFaultError } from './faults';
 import { createHeader, readHeader, writeHeader, type Header } from './header';
 import {
   ARGON2_PARAMETERS,
@@ -49,13 +50,19 @@ async function hasVaultDirectory(fileSystem: FileSystem) {
   return VAULT_IDS.some(vaultId => names.includes(vaultId));
 }
 
+function throwHeaderFault(error: unknown): never {
+  throw isDatabaseDamage(error)
+    ? new VaultFaultError('storageUnreadable', String(error))
+    : error;
+}
+
 function openHeader(services: StorageServices, mustExist: boolean) {
   const directory = services.fileSystem.dataDirectory;
   return openDatabase(
-    services.databases,
+    services,
     { directory, fileName: HEADER_FILE_NAME },
     { mustExist },
-  );
+  ).catch(throwHeaderFault);
 }
 
 /** Whether no set-up has committed a header on this device yet. */
@@ -95,7 +102,7 @@ async function createContext(
 ): Promise<HeaderContext> {
   const context: HeaderContext = {
     ...services,
-    header: await readHeader(database),
+    header: await readHeader(database).catch(throwHeaderFault),
     deviceSecret: await loadDeviceSecret(services, { canCreate: false }),
     async updateHeader(changes) {
       const header = { ...context.header, ...changes };

@@ -1,10 +1,10 @@
 import type {
   Database,
   DatabaseLocation,
-  DatabaseProvider,
   SqlStatement,
 } from '../../device/database';
-import { VaultFaultError } from './faults';
+import type { StorageServices } from '../../device/services';
+import { DamagedDatabaseError, VaultFaultError } from './faults';
 import { FORMAT_VERSION } from './format';
 
 const CONNECTION_SETTINGS = [
@@ -25,10 +25,14 @@ export const SET_FORMAT_VERSION: SqlStatement = {
  * anything can change it. `isEmpty` means that no tables were committed.
  */
 export async function openDatabase(
-  databases: DatabaseProvider,
+  { databases, fileSystem }: StorageServices,
   location: DatabaseLocation,
   options: { mustExist: boolean },
 ): Promise<{ database: Database; isEmpty: boolean }> {
+  const path = `${location.directory}/${location.fileName}`;
+  if (options.mustExist && (await fileSystem.getFileSize(path)) === null) {
+    throw new DamagedDatabaseError(`${location.fileName} is missing`);
+  }
   const database = await databases.open(location, options);
   try {
     const [row] = await database.execute('PRAGMA user_version');

@@ -35,9 +35,14 @@ export interface VaultSession {
   close(): Promise<void>;
 }
 
-/** A condition that prevents any unlock. None counts as a failed attempt. */
+/** A condition that prevents an unlock. docs/security.md has the causes. */
 export type VaultFault =
-  'deviceKeyUnreadable' | 'newerFormat' | 'storageFull' | 'storageUnreadable';
+  | 'deviceKeyUnreadable'
+  | 'newerFormat'
+  | 'storageFull'
+  | 'storageUnreadable'
+  | 'vaultDamaged'
+  | 'unexpectedError';
 
 export type FaultResult = { status: 'fault'; fault: VaultFault };
 
@@ -70,6 +75,11 @@ export interface VaultManager {
   unlockWithBiometrics(
     prompt: BiometricPrompt,
   ): Promise<UnlockResult | { status: BiometricFailure }>;
+  /** Closes a session whose content failed to load, and classifies `error`. */
+  closeAfterFailedLoad(
+    session: VaultSession,
+    error: unknown,
+  ): Promise<FaultResult>;
   verifyPasscode(
     session: VaultSession,
     passcode: string,
@@ -103,7 +113,10 @@ export interface VaultManager {
   ): Promise<void>;
   /** On success `session` is closed and the status is `needsSetup`. */
   wipe(session: VaultSession, passcode: string): Promise<PasscodeResult>;
-  /** Erases both vaults and the device secret, for an unrecoverable fault. */
+  /**
+   * Erases only what can't be opened. After `vaultDamaged` that is the damaged
+   * vault. Otherwise it is both vaults, if no passcode can open either.
+   */
   startOver(): Promise<void>;
 }
 

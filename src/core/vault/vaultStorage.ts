@@ -3,6 +3,7 @@ import type { Database } from '../../device/database';
 import type { FileSystem } from '../../device/fileSystem';
 import type { StorageServices } from '../../device/services';
 import type { VaultId } from '../../models/vaultId';
+import { isDatabaseDamage } from './faults';
 import { getAssociatedData } from './format';
 import { openDatabase, SET_FORMAT_VERSION } from './sqlite';
 
@@ -23,13 +24,13 @@ export function getFilesDirectory(fileSystem: FileSystem, vaultId: VaultId) {
 }
 
 function connect(
-  { databases, fileSystem }: StorageServices,
+  services: StorageServices,
   vaultId: VaultId,
   options: { mustExist: boolean },
 ) {
-  const directory = getVaultDirectory(fileSystem, vaultId);
+  const directory = getVaultDirectory(services.fileSystem, vaultId);
   const location = { directory, fileName: DATABASE_FILE_NAME };
-  return openDatabase(databases, location, options);
+  return openDatabase(services, location, options);
 }
 
 /**
@@ -82,23 +83,32 @@ export async function openVaultDatabase(
   }
 }
 
-/** Tells the main vault's key from one that an earlier vault left behind. */
+async function readMainKeyCheck(services: StorageServices) {
+  const { database } = await connect(services, 'main', { mustExist: true });
+  try {
+    const [row] = await database.execute('SELECT sealed FROM key_check');
+    return row?.sealed as Uint8Array | undefined;
+  } finally {
+    await database.close();
+  }
+}
+
+/**
+ * Tells the main vault's key from one that an earlier vault left behind. It is
+ * false for a damaged database, whose fault only the passcode may reach.
+ */
 export async function isMainDataKey(
   services: StorageServices,
   key: Uint8Array,
 ): Promise<boolean> {
-  if (key.length !== KEY_LENGTH) {
+  const sealed = await readMainKeyCheck(services).catch((error: unknown) => {
+    if (!isDatabaseDamage(error)) {
+      throw error;
+    }
+  });
+  if (!sealed || key.length !== KEY_LENGTH) {
     return false;
   }
-  const { database } = await connect(services, 'main', { mustExist: true });
-  try {
-    const [row] = await database.execute('SELECT sealed FROM key_check');
-    const associatedData = getAssociatedData('main', 'keyCheck');
-    const sealed = (row?.sealed ?? new Uint8Array(0)) as Uint8Array;
-    return (
-      (await services.crypto.decrypt(key, sealed, associatedData)) !== null
-    );
-  } finally {
-    await database.close();
-  }
+  const associatedData = getAssociatedData('main', 'keyCheck');
+  return (await services.crypto.decrypt(key, sealed, associatedData)) !== null;
 }

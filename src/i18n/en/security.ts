@@ -98,11 +98,19 @@ export const security = {
       title: 'Your vault can’t be read',
       body: 'Clasp couldn’t open its files on this phone. Nothing has been erased. Restarting the phone often helps.',
     },
+    vaultDamaged: {
+      title: 'Your vault is damaged',
+      body: 'Your passcode is right, but the vault’s file can’t be read. Nothing has been erased. If you have a backup, you can restore it.',
+    },
+    unexpectedError: {
+      title: 'Clasp couldn’t finish that',
+      body: 'Nothing has been erased. If trying again doesn’t help, close other apps or restart your phone.',
+    },
     unchanged: 'That didn’t help yet.',
     startOver: 'Start over',
     startOverTitle: 'Erase everything and start over?',
     startOverBody:
-      'Every card, login, document, file and note in Clasp will be erased from this phone. This can’t be undone.',
+      'Every card, login, document, file and note in your vault will be erased from this phone. This can’t be undone.',
     startOverConfirm: 'Erase everything',
   },
   settings: {

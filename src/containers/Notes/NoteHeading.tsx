@@ -1,4 +1,4 @@
-import { useFormikContext } from 'formik';
+import { getIn, useFormikContext } from 'formik';
 import { View } from 'react-native';
 
 import { FieldMessage } from '../../components/form/FieldFrame';
@@ -49,7 +49,7 @@ export function NoteHeading({ focusesTitle, onModeChange }: NoteHeadingProps) {
             })}
           </Text>
         )}
-        <FieldMessage error={errors.title} />
+        <FieldMessage error={errors.title ?? getIn(errors, 'items')} />
       </View>
       <SegmentedControl
         label={t('notes.mode')}

@@ -9,7 +9,7 @@ import {
   renderUnlockedApp,
 } from '../../../test/support/renderApp';
 import { readStoredVault } from '../../../test/support/setUpVault';
-import { MAX_CHECKLIST_ITEM_COUNT } from '../../models/limits';
+import { MAX_CHECKLIST_ITEM_COUNT, MAX_TEXT_LENGTH } from '../../models/limits';
 
 async function openNote(note) {
   const services = await renderUnlockedApp({ records: [note] });
@@ -82,6 +82,13 @@ test('text with too many lines stays text, and says why', async () => {
 
   expect(await screen.findByText(/up to 5,000 items/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note').props.value).toBe(body);
+});
+
+test('an item past the length limit is refused with the limit', async () => {
+  await openNote(buildChecklist(['Milk']));
+  await fillField('Item 1', 'x'.repeat(MAX_TEXT_LENGTH));
+
+  expect(await screen.findByText(/limit is 2,000,000/)).toBeOnTheScreen();
 });
 
 test('a 500-item checklist mounts only its first rows', async () => {

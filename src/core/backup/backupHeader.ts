@@ -1,6 +1,5 @@
 import type { Argon2Parameters, CryptoProvider } from '../../device/crypto';
-import { areBytesEqual } from '../areBytesEqual';
-import { concatBytes, encodeUtf8 } from '../bytes';
+import { areBytesEqual, concatBytes, encodeUtf8 } from '../bytes';
 import { DamagedFileError } from '../errors';
 import type { StreamCipher } from '../files/chunkedStream';
 import { ARGON2_PARAMETERS, SALT_LENGTH, zeroKeyAfter } from '../vault/keys';

@@ -1,8 +1,8 @@
 import type { StorageServices } from '../../device/services';
 import { VAULT_IDS, type VaultId } from '../../models/vaultId';
+import { areBytesEqual } from '../bytes';
 import { createTaskQueue } from '../createTaskQueue';
 import { CancelledError } from '../errors';
-import { areBytesEqual } from '../areBytesEqual';
 import { UNAVAILABLE, withBiometricKey } from './biometricAttempt';
 import { eraseUnreadableInstall } from './eraseUnreadableInstall';
 import { catchFault, isDatabaseDamage, VaultFaultError } from './faults';

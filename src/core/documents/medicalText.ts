@@ -36,7 +36,7 @@ export function toTelephoneUrl(phone: string): string | null {
     // Contacts apps wrap a copied number in invisible direction marks.
     .replace(/[\s\p{Cf}\p{Pd}−]|^tel:/giu, '')
     // The trunk prefix in "+44 (0)20" is not dialled after a country code.
-    .replace(/^(\+\d{1,3})\(0\)/, '$1')
+    .replace(/^(\(?(?:\+|00|011)\d{1,3}\)?)\.?\(0\)/, '$1')
     .replace(/[()./]/g, '');
   const [, number, extension] =
     /^(\+?\d{2,15})(?:(?:,?(?:extension|ext|x)|[,;#]+)(\d+))?$/i.exec(text) ??

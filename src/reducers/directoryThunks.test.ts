@@ -32,6 +32,45 @@ test('moves one directory of a cycle into the other', async () => {
   expect(getContents(tree, 'B').directories).toMatchObject([{ id: 'A' }]);
 });
 
+test('refuses the second of two overlapping moves that would form a cycle', async () => {
+  const { store } = await openVaultStore({
+    records: [buildDirectory('A'), buildDirectory('B')],
+  });
+  const firstMove = store.dispatch(moveItem('A', 'B'));
+
+  await expect(store.dispatch(moveItem('B', 'A'))).rejects.toThrow(
+    'cannot move',
+  );
+  await firstMove;
+});
+
+test('a delete spares a directory that is still being moved out', async () => {
+  const { services, store } = await openVaultStore({ records: NESTED_RECORDS });
+
+  await Promise.all([
+    store.dispatch(moveItem('B', null)),
+    store.dispatch(deleteItem('A')),
+  ]);
+
+  expect((await readStoredVault(services)).records).toMatchObject([
+    { id: 'B' },
+    { directoryId: 'B' },
+  ]);
+});
+
+test('a move advances updatedAt when the clock is behind it', async () => {
+  const file = buildVaultFile({ updatedAt: '2099-01-01T00:00:00.000Z' });
+  const { store } = await openVaultStore({
+    records: [buildDirectory('A'), file],
+  });
+
+  await store.dispatch(moveItem(file.id, 'A'));
+
+  expect(store.getState().records.byType.file[file.id].updatedAt).toBe(
+    '2099-01-01T00:00:00.001Z',
+  );
+});
+
 test.each([1, 2, 3, 4])(
   'a crash at write %d of a delete leaves all of a directory or none',
   async writeNumber => {

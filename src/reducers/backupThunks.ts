@@ -9,7 +9,6 @@ import { readBody } from '../core/backup/readBackup';
 import { mapFileIds, sumFileSizes } from '../core/backup/recordFiles';
 import type { BackupOptions, VerifiedBackup } from '../core/backup/types';
 import { writeBackup, type WrittenBackup } from '../core/backup/writeBackup';
-import { toCalendarDate } from '../core/dates/calendarDate';
 import { detectStorageFull } from '../core/detectStorageFull';
 import { throwIfAborted } from '../core/errors';
 import type { ByteReader } from '../core/files/types';
@@ -46,12 +45,12 @@ export function createBackup(
 /** Opens the system's save dialog, and notes the date if the file is saved. */
 export function saveBackup({
   path,
+  fileName,
   createdAt,
 }: WrittenBackup): VaultThunk<Promise<'saved' | 'cancelled'>> {
   return async (dispatch, _, { services, session }) => {
     throwIfAborted(session.signal);
     const { fileSystem, pickers } = services;
-    const fileName = `Clasp-${toCalendarDate(Date.parse(createdAt))}.clasp`;
     const result = await detectStorageFull(
       fileSystem,
       pickers.saveFile(path, fileName),
@@ -75,7 +74,7 @@ export function planRestore(
   return async (_, getState, { session }) =>
     planMerge(
       { records: selectAllRecords(getState()), files: session.files },
-      backup.records,
+      backup,
       bindToSession(options, session),
     );
 }
@@ -89,7 +88,9 @@ export function restoreBackup(
   return async (dispatch, _, { services, session }) => {
     const { signal, onProgress } = bindToSession(options, session);
     const records = getPlannedRecords(plan);
-    const neededIds = new Set(records.flatMap(getFileIds));
+    const neededIds = new Set(
+      records.flatMap(getFileIds).filter(id => backup.fileSizes.has(id)),
+    );
     const newFileIds = new Map<string, string>();
 
     async function onFile(savedId: string, readContent: ByteReader) {
@@ -109,7 +110,7 @@ export function restoreBackup(
       throwIfAborted(signal);
       const putRecords = records
         .flatMap(
-          record => mapFileIds(record, id => newFileIds.get(id) ?? null) ?? [],
+          record => mapFileIds(record, id => newFileIds.get(id) ?? id) ?? [],
         )
         .map(record => Object.freeze({ ...record, vaultId: session.vaultId }));
       await dispatch(commitRecords({ putRecords, isValidated: true }));

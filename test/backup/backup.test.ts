@@ -1,5 +1,6 @@
 import { readdirSync, truncateSync } from 'node:fs';
 
+import { getBackupDirectory } from '../../src/core/backup/unsavedBackups';
 import {
   CancelledError,
   DamagedFileError,
@@ -14,11 +15,36 @@ import {
   PDF_BYTES,
 } from '../builders/buildDocuments';
 import { buildNote } from '../builders/buildNote';
-import { listPlaintextFiles } from '../support/listPlaintextFiles';
 import { openVaultStore } from '../support/openVaultStore';
-import { buildEveryRecord, damageFile, PASSPHRASE } from './backupHarness';
+import {
+  buildEveryRecord,
+  damageFile,
+  listUnsavedBackups,
+  openBackup,
+  backUpVault,
+  PASSPHRASE,
+} from './backupHarness';
 
 const STAGES = ['checking', 'writing', 'verifying'];
+
+/** The damaged last file makes a backup go through every stage. */
+async function openDamagedVault() {
+  const vault = await openVaultStore({ records: buildEveryRecord });
+  const [file] = Object.values(vault.store.getState().records.byType.file);
+  damageFile(vault.services, file.thumbnailFileId);
+  return vault;
+}
+
+test('an intact vault is read only once', async () => {
+  const { store } = await openVaultStore({ records: buildEveryRecord });
+  const stages = new Set();
+
+  await store.dispatch(
+    createBackup(PASSPHRASE, { onProgress: stage => stages.add(stage) }),
+  );
+
+  expect([...stages]).toEqual(['writing', 'verifying']);
+});
 
 test('a file with damaged content is reported, and the rest is backed up', async () => {
   const [note, file] = [buildNote(), buildVaultFile()];
@@ -73,7 +99,7 @@ test('a record that breaks its schema is reported, and the rest is backed up', a
 
 test('a file that does not read back is discarded', async () => {
   const { services, store } = await openVaultStore({ records: [buildNote()] });
-  const directory = services.fileSystem.temporaryDirectory;
+  const directory = getBackupDirectory(services.fileSystem);
   const truncateBackup = () =>
     truncateSync(`${directory}/${readdirSync(directory)[0]}`, 200);
 
@@ -85,7 +111,7 @@ test('a file that does not read back is discarded', async () => {
     ),
   ).rejects.toThrow(DamagedFileError);
 
-  expect(listPlaintextFiles(services)).toEqual([]);
+  expect(listUnsavedBackups(services)).toEqual([]);
 });
 
 test('a disk that fills up leaves no temporary file', async () => {
@@ -102,15 +128,13 @@ test('a disk that fills up leaves no temporary file', async () => {
     ),
   ).rejects.toThrow(StorageFullError);
 
-  expect(listPlaintextFiles(services)).toEqual([]);
+  expect(listUnsavedBackups(services)).toEqual([]);
 });
 
 test.each(STAGES)(
   'a cancellation while %s leaves no temporary file',
   async cancelledStage => {
-    const { services, store } = await openVaultStore({
-      records: buildEveryRecord,
-    });
+    const { services, store } = await openDamagedVault();
     const controller = new AbortController();
 
     await expect(
@@ -123,16 +147,14 @@ test.each(STAGES)(
       ),
     ).rejects.toThrow(CancelledError);
 
-    expect(listPlaintextFiles(services)).toEqual([]);
+    expect(listUnsavedBackups(services)).toEqual([]);
   },
 );
 
 test.each(STAGES)(
   'a lock while %s cancels and leaves no temporary file',
   async lockedStage => {
-    const { services, store, access } = await openVaultStore({
-      records: buildEveryRecord,
-    });
+    const { services, store, access } = await openDamagedVault();
     let locking;
 
     await expect(
@@ -147,7 +169,7 @@ test.each(STAGES)(
     ).rejects.toThrow(CancelledError);
 
     await locking;
-    expect(listPlaintextFiles(services)).toEqual([]);
+    expect(listUnsavedBackups(services)).toEqual([]);
   },
 );
 
@@ -157,4 +179,13 @@ test('a passcode is refused as the passphrase', async () => {
   await expect(store.dispatch(createBackup('123456'))).rejects.toThrow(
     RangeError,
   );
+});
+
+test('a space after the passphrase is not needed to open the backup', async () => {
+  const note = buildNote();
+  const vault = await openVaultStore({ records: [note] });
+
+  const bytes = await backUpVault(vault, `${PASSPHRASE} `);
+
+  expect((await openBackup(vault, bytes, PASSPHRASE)).records).toEqual([note]);
 });

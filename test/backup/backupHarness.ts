@@ -1,5 +1,11 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
 
@@ -7,6 +13,7 @@ import { readHeader, unlockHeader } from '../../src/core/backup/backupHeader';
 import { verifyBackup } from '../../src/core/backup/readBackup';
 import { mapFileIds } from '../../src/core/backup/recordFiles';
 import type { BackupOptions } from '../../src/core/backup/types';
+import { getBackupDirectory } from '../../src/core/backup/unsavedBackups';
 import { CHUNK_LENGTH } from '../../src/core/files/chunkedStream';
 import type { VaultSession } from '../../src/core/vault/types';
 import type { VaultRecord } from '../../src/models/vaultRecord';
@@ -146,6 +153,11 @@ export async function reopenVault(
     throw new Error(`the vault did not open: status is ${state.status}`);
   }
   return { ...vault, store: state.store, session: state.session };
+}
+
+export function listUnsavedBackups({ fileSystem }: OpenVault['services']) {
+  const directory = getBackupDirectory(fileSystem);
+  return existsSync(directory) ? readdirSync(directory) : [];
 }
 
 export function damageFile(services: OpenVault['services'], fileId: string) {

@@ -160,7 +160,14 @@ test('a merge beyond the record limit is refused before any write', async () => 
   const records = Array(MAX_RECORD_COUNT).fill(buildNote());
 
   await expect(
-    planMerge({ records, files: session.files }, [buildNote()]),
+    planMerge(
+      { records, files: session.files },
+      {
+        records: [buildNote()],
+        fileSizes: new Map(),
+        incompleteRecordIds: new Set(),
+      },
+    ),
   ).rejects.toThrow(RecordLimitError);
 });
 

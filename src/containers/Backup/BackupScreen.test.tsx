@@ -1,6 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { damageRecord } from '../../../test/backup/backupHarness';
+import {
+  damageRecord,
+  listUnsavedBackups,
+} from '../../../test/backup/backupHarness';
 import {
   openBackupScreen,
   pauseFileReads,
@@ -9,9 +12,9 @@ import {
 } from '../../../test/backup/backupSteps';
 import { buildVaultFile } from '../../../test/builders/buildDocuments';
 import { buildNote } from '../../../test/builders/buildNote';
-import { listPlaintextFiles } from '../../../test/support/listPlaintextFiles';
 import {
   fillField,
+  findLockScreen,
   lockApp,
   pressButton,
   renderLockedApp,
@@ -30,6 +33,7 @@ import {
 } from '../../../test/support/setUpVault';
 
 const LOCK_DELAY_MS = 61_000;
+const DIALOG_LOCK_DELAY_MS = 10 * 60_000;
 const PASSCODES = [
   ['main vault', MAIN_PASSCODE],
   ['decoy', DECOY_PASSCODE],
@@ -95,7 +99,21 @@ test('leaving an unsaved backup removes its file', async () => {
   const services = await renderReadyBackup();
   await pressButton('Back');
 
-  await waitFor(() => expect(listPlaintextFiles(services)).toEqual([]));
+  await waitFor(() => expect(listUnsavedBackups(services)).toEqual([]));
+});
+
+test('a lock while the save dialog is open does not stop the save', async () => {
+  const services = await renderReadyBackup();
+  let closeDialog;
+  services.pickers.onOpen = () =>
+    new Promise(resolve => (closeDialog = resolve));
+  await pressButton('Save backup');
+  await suspendApp(services, DIALOG_LOCK_DELAY_MS);
+  await findLockScreen();
+
+  closeDialog();
+
+  await waitFor(() => expect(services.pickers.savedFiles).toHaveLength(1));
 });
 
 test('a wrong passcode does not start a backup', async () => {
@@ -219,5 +237,5 @@ test('Cancel returns to Settings and leaves no file', async () => {
   await act(async () => resumeReads());
 
   expect(await screen.findByText('No backup saved yet')).toBeOnTheScreen();
-  expect(listPlaintextFiles(services)).toEqual([]);
+  expect(listUnsavedBackups(services)).toEqual([]);
 });

@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { useVaultSession } from '../../hooks/useVaultSession';
 import { useVaultDispatch } from '../../hooks/useVaultStore';
 import { t } from '../../i18n';
-import { createBackup } from '../../reducers/backupThunks';
+import { createBackup, saveBackup } from '../../reducers/backupThunks';
 import type { VaultScreenProps } from '../../routes/vaultStack';
 import { FailureStep } from './FailureStep';
 import { GeneratedPassphraseStep } from './GeneratedPassphraseStep';
@@ -32,7 +32,8 @@ export function BackupScreen({ navigation }: VaultScreenProps<'Backup'>) {
   const session = useVaultSession();
   const dispatch = useVaultDispatch();
   const [step, setStep] = useState<Step>({ name: 'verifyOwner' });
-  const { backup, holdBackup } = useTemporaryBackup<WrittenBackup>();
+  const { backup, holdBackup, releaseBackup } =
+    useTemporaryBackup<WrittenBackup>();
 
   function offerPassphrase() {
     loadPendingPassphrase(crypto, session).then(
@@ -46,8 +47,20 @@ export function BackupScreen({ navigation }: VaultScreenProps<'Backup'>) {
     setStep({ name: 'transfer', passphrase });
   }
 
+  /** A lock unmounts this screen, but the dialog still needs the file. */
+  function openSaveDialog(written: WrittenBackup) {
+    releaseBackup();
+    return dispatch(saveBackup(written)).finally(() => holdBackup(written));
+  }
+
   if (backup) {
-    return <SaveBackupStep backup={backup} onLeave={navigation.goBack} />;
+    return (
+      <SaveBackupStep
+        backup={backup}
+        onSave={() => openSaveDialog(backup)}
+        onLeave={navigation.goBack}
+      />
+    );
   }
   switch (step.name) {
     case 'verifyOwner':
@@ -95,7 +108,7 @@ export function BackupScreen({ navigation }: VaultScreenProps<'Backup'>) {
       return (
         <RetryableTransferStep
           direction="backup"
-          initialStage="checking"
+          initialStage="writing"
           runTransfer={options =>
             dispatch(createBackup(step.passphrase, options))
           }

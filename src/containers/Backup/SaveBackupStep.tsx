@@ -5,26 +5,28 @@ import type { WrittenBackup } from '../../core/backup/writeBackup';
 import { formatFileSize } from '../../core/directories/fileText';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useToast } from '../../hooks/useToast';
-import { useVaultDispatch } from '../../hooks/useVaultStore';
 import { t } from '../../i18n';
-import { saveBackup } from '../../reducers/backupThunks';
 import { ContentsGroup } from './countGroups';
 import { DamageNotices } from './DamageNotices';
 import { StepScreen } from './StepScreen';
 
 interface SaveBackupStepProps {
   backup: WrittenBackup;
+  onSave(): Promise<'saved' | 'cancelled'>;
   onLeave(): void;
 }
 
-export function SaveBackupStep({ backup, onLeave }: SaveBackupStepProps) {
-  const dispatch = useVaultDispatch();
+export function SaveBackupStep({
+  backup,
+  onSave,
+  onLeave,
+}: SaveBackupStepProps) {
   const { showToast, showError } = useToast();
   const { isBusy, runExclusively } = useExclusiveAction();
   const [isSaved, setIsSaved] = useState(false);
 
-  async function openSaveDialog() {
-    if ((await dispatch(saveBackup(backup))) === 'saved') {
+  async function saveBackup() {
+    if ((await onSave()) === 'saved') {
       setIsSaved(true);
     } else {
       showToast(t('backup.notSaved'), 'error');
@@ -45,7 +47,7 @@ export function SaveBackupStep({ backup, onLeave }: SaveBackupStepProps) {
           <Button
             label={t('backup.save')}
             isBusy={isBusy}
-            onPress={() => void runExclusively(openSaveDialog).catch(showError)}
+            onPress={() => void runExclusively(saveBackup).catch(showError)}
           />
         )
       }

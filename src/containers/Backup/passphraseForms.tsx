@@ -63,8 +63,8 @@ const ownPassphraseSchema = object({
     'matches',
     t('backup.own.mismatch'),
     (repeated = '', { parent }) =>
-      normalizePassphrase(repeated) ===
-      normalizePassphrase(parent.passphrase ?? ''),
+      normalizePassphrase(repeated).trim() ===
+      normalizePassphrase(parent.passphrase ?? '').trim(),
   ),
 });
 

@@ -12,7 +12,7 @@ export function discardBackup(
 ): void {
   if (backup) {
     backup.cipher?.key.fill(0);
-    // The next lock or launch repeats a failed removal.
+    // The next lock or unlock repeats a failed removal.
     void Promise.allSettled([fileSystem.remove(backup.path)]);
   }
 }

@@ -3,10 +3,11 @@ import { MAX_RECORD_COUNT } from '../../models/limits';
 import type { VaultRecord } from '../../models/vaultRecord';
 import type { EncryptedFileStore } from '../files/types';
 import { RecordLimitError } from '../records/errors';
-import { measureIntactFiles } from './recordFiles';
-import type { BackupOptions, FileSizes } from './types';
+import { combineFiles } from './combineFiles';
+import { filterIntactFiles, readFileSizes } from './recordFiles';
+import type { BackupOptions, FileSizes, VerifiedBackup } from './types';
 
-/** The records to write. Their fileIds are still the backup's. */
+/** The records to write. Their fileIds are the backup's, or the vault's own. */
 export interface MergePlan {
   added: VaultRecord[];
   updated: VaultRecord[];
@@ -17,6 +18,17 @@ export interface MergePlan {
 interface Pair {
   current: VaultRecord;
   saved: VaultRecord;
+}
+
+type SavedContent = Pick<
+  VerifiedBackup,
+  'records' | 'fileSizes' | 'incompleteRecordIds'
+>;
+
+/** The sizes of the backup's files, and of the vault's intact ones. */
+interface Sizes {
+  savedSizes: FileSizes;
+  intactSizes: FileSizes;
 }
 
 export function getPlannedRecords(plan: MergePlan): VaultRecord[] {
@@ -36,25 +48,42 @@ function canRepair(pair: Pair): boolean {
   );
 }
 
+function combinePair({ current, saved }: Pair, sizes: Sizes): VaultRecord {
+  return combineFiles(
+    { record: saved, fileSizes: sizes.savedSizes },
+    { record: current, fileSizes: sizes.intactSizes },
+  );
+}
+
 /** Returns null unless the backup has files that the vault has lost. */
-function repairRecord({ current, saved }: Pair, intactSizes: FileSizes) {
+function repairRecord(pair: Pair, sizes: Sizes): VaultRecord | null {
+  const { current, saved } = pair;
+  const { intactSizes } = sizes;
   if (current.type === 'file' && saved.type === 'file') {
-    const { contentFileId, thumbnailFileId } = saved;
     const isIntact =
       intactSizes.has(current.contentFileId) &&
-      (!thumbnailFileId || intactSizes.has(current.thumbnailFileId ?? ''));
-    return isIntact ? null : { ...current, contentFileId, thumbnailFileId };
+      (!saved.thumbnailFileId ||
+        intactSizes.has(current.thumbnailFileId ?? ''));
+    return isIntact
+      ? null
+      : {
+          ...current,
+          contentFileId: saved.contentFileId,
+          thumbnailFileId: saved.thumbnailFileId ?? current.thumbnailFileId,
+        };
   }
+  const combined = combinePair(pair, sizes);
   const intactIds = getFileIds(current).filter(id => intactSizes.has(id));
-  return intactIds.length < getFileIds(saved).length ? saved : null;
+  return intactIds.length < getFileIds(combined).length ? combined : null;
 }
 
 /** Merges by id: the newer version wins, and the vault's wins a tie. */
 export async function planMerge(
   vault: { records: readonly VaultRecord[]; files: EncryptedFileStore },
-  savedRecords: readonly VaultRecord[],
+  backup: SavedContent,
   options: BackupOptions = {},
 ): Promise<MergePlan> {
+  const savedRecords = backup.records;
   const currentById = new Map(vault.records.map(record => [record.id, record]));
   const added = savedRecords.filter(({ id }) => !currentById.has(id));
   const recordCount = vault.records.length + added.length;
@@ -68,21 +97,26 @@ export async function planMerge(
     const current = currentById.get(saved.id);
     return current?.type === saved.type ? [{ current, saved }] : [];
   });
-  const updated = pairs
-    .filter(pair => compareVersions(pair) > 0)
-    .map(pair => pair.saved);
+  const newer = pairs.filter(pair => compareVersions(pair) > 0);
   const repairable = pairs.filter(
     pair => compareVersions(pair) <= 0 && canRepair(pair),
   );
-  const intactSizes = await measureIntactFiles(
+  const isIncomplete = ({ saved }: Pair) =>
+    backup.incompleteRecordIds.has(saved.id);
+  const comparedRecords = [...newer.filter(isIncomplete), ...repairable].map(
+    pair => pair.current,
+  );
+  const intactSizes = await filterIntactFiles(
     vault.files,
-    repairable.map(pair => pair.current),
+    await readFileSizes(vault.files, comparedRecords, options),
     'comparing',
     options,
   );
-  const repaired = repairable.flatMap(
-    pair => repairRecord(pair, intactSizes) ?? [],
+  const sizes = { savedSizes: backup.fileSizes, intactSizes };
+  const updated = newer.map(pair =>
+    isIncomplete(pair) ? combinePair(pair, sizes) : pair.saved,
   );
+  const repaired = repairable.flatMap(pair => repairRecord(pair, sizes) ?? []);
   const changedCount = added.length + updated.length + repaired.length;
   const unchangedCount = savedRecords.length - changedCount;
   return { added, updated, repaired, unchangedCount };

@@ -1,3 +1,4 @@
+import { getFileIds } from '../../models/fileReferences';
 import { validateRecord, type VaultRecord } from '../../models/vaultRecord';
 import { decodeUtf8 } from '../bytes';
 import { DamagedFileError, throwIfAborted } from '../errors';
@@ -117,6 +118,15 @@ export async function verifyBackup(
   const records = [...recordsById.values()].flatMap(
     record => dropMissingFiles(record, fileSizes) ?? [],
   );
-  const invalidRecordCount = frameCount - records.length;
-  return { ...backup, createdAt, records, invalidRecordCount, fileSizes };
+  const incompleteRecords = [...recordsById.values()].filter(record =>
+    getFileIds(record).some(fileId => !fileSizes.has(fileId)),
+  );
+  return {
+    ...backup,
+    createdAt,
+    records,
+    invalidRecordCount: frameCount - records.length,
+    incompleteRecordIds: new Set(incompleteRecords.map(({ id }) => id)),
+    fileSizes,
+  };
 }

@@ -1,11 +1,8 @@
 import { getFileIds, type FileReferences } from '../../models/fileReferences';
 import type { VaultRecord } from '../../models/vaultRecord';
-import { CancelledError } from '../errors';
+import { CancelledError, throwIfAborted } from '../errors';
 import type { EncryptedFileStore } from '../files/types';
 import type { BackupOptions, FileSizes, TransferStage } from './types';
-
-/** Stands in for the length of an image, which no record holds. */
-const ESTIMATED_IMAGE_BYTE_COUNT = 1024 * 1024;
 
 export function sumFileSizes(sizes: Iterable<number>): number {
   return [...sizes].reduce((total, byteCount) => total + byteCount, 0);
@@ -42,32 +39,43 @@ export function dropMissingFiles(record: VaultRecord, fileSizes: FileSizes) {
   return mapFileIds(record, fileId => (fileSizes.has(fileId) ? fileId : null));
 }
 
-/** Reads every file of `records`, and returns the sizes of the intact ones. */
-export async function measureIntactFiles(
+/** Returns the sizes of the files of `records` that exist, intact or not. */
+export async function readFileSizes(
   files: EncryptedFileStore,
   records: readonly VaultRecord[],
+  { signal }: BackupOptions,
+): Promise<FileSizes> {
+  const fileSizes: FileSizes = new Map();
+  for (const fileId of records.flatMap(getFileIds)) {
+    const byteCount = await files.getFileSize(fileId);
+    throwIfAborted(signal);
+    if (byteCount !== null) {
+      fileSizes.set(fileId, byteCount);
+    }
+  }
+  return fileSizes;
+}
+
+/** Reads each file of `fileSizes` to its end, and returns the intact ones. */
+export async function filterIntactFiles(
+  files: EncryptedFileStore,
+  fileSizes: FileSizes,
   stage: TransferStage,
   { signal, onProgress }: BackupOptions,
 ): Promise<FileSizes> {
-  const estimatedTotal = sumFileSizes(
-    records.map(record =>
-      record.type === 'file'
-        ? record.size
-        : getFileIds(record).length * ESTIMATED_IMAGE_BYTE_COUNT,
-    ),
-  );
-  const fileSizes: FileSizes = new Map();
-  let totalByteCount = 0;
-  for (const fileId of new Set(records.flatMap(getFileIds))) {
-    let byteCount = 0;
-    const countChunk = async ({ length }: Uint8Array) => {
-      byteCount += length;
-      totalByteCount += length;
-      onProgress?.(stage, Math.min(1, totalByteCount / estimatedTotal));
-    };
+  const totalByteCount = sumFileSizes(fileSizes.values());
+  const intactSizes: FileSizes = new Map();
+  let readByteCount = 0;
+
+  async function countChunk({ length }: Uint8Array) {
+    readByteCount += length;
+    onProgress?.(stage, readByteCount / totalByteCount);
+  }
+
+  for (const [fileId, byteCount] of fileSizes) {
     try {
       await files.readFile(fileId, countChunk, { signal });
-      fileSizes.set(fileId, byteCount);
+      intactSizes.set(fileId, byteCount);
     } catch (error) {
       // A read error counts as damage too, so that it can't block a backup.
       if (error instanceof CancelledError) {
@@ -75,5 +83,5 @@ export async function measureIntactFiles(
       }
     }
   }
-  return fileSizes;
+  return intactSizes;
 }

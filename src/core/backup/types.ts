@@ -32,5 +32,7 @@ export interface VerifiedBackup extends UnlockedBackup {
   /** Valid records. Their `vaultId` is a placeholder until they are restored. */
   records: VaultRecord[];
   invalidRecordCount: number;
+  /** The records whose damaged picture or thumbnail the backup left out. */
+  incompleteRecordIds: ReadonlySet<string>;
   fileSizes: FileSizes;
 }

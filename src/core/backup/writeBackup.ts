@@ -1,10 +1,15 @@
 import { getFileIds } from '../../models/fileReferences';
 import type { VaultRecord } from '../../models/vaultRecord';
+import { toCalendarDate } from '../dates/calendarDate';
 import { detectStorageFull } from '../detectStorageFull';
-import { DamagedFileError, throwIfAborted } from '../errors';
+import {
+  CancelledError,
+  DamagedFileError,
+  StorageFullError,
+  throwIfAborted,
+} from '../errors';
 import { createEncryptingWriter } from '../files/bufferedStreams';
 import type { ByteWriter, EncryptedFileStore } from '../files/types';
-import { createId } from '../records/createRecord';
 import { zeroKeyAfter } from '../vault/keys';
 import { assertFreeSpace } from './assertFreeSpace';
 import { createHeader, readHeader, unlockHeader } from './backupHeader';
@@ -13,10 +18,12 @@ import { isPassphraseLongEnough, MIN_PASSPHRASE_LENGTH } from './passphrase';
 import { verifyBackup } from './readBackup';
 import {
   dropMissingFiles,
-  measureIntactFiles,
+  filterIntactFiles,
+  readFileSizes,
   sumFileSizes,
 } from './recordFiles';
 import type { BackupOptions, BackupServices, FileSizes } from './types';
+import { getBackupDirectory } from './unsavedBackups';
 
 /** Weighs a record against file content in the progress. */
 const ESTIMATED_RECORD_BYTE_COUNT = 500;
@@ -26,9 +33,19 @@ interface BackupSource {
   files: EncryptedFileStore;
 }
 
-export interface WrittenBackup {
-  /** A temporary file, which the caller removes. */
+interface BackupContent extends BackupSource {
+  fileSizes: FileSizes;
+}
+
+interface BackupTarget {
   path: string;
+  passphrase: string;
+}
+
+export interface WrittenBackup {
+  /** Ends in `fileName`. The caller removes the file. */
+  path: string;
+  fileName: string;
   createdAt: string;
   /** What a restore of this file yields. */
   records: VaultRecord[];
@@ -45,15 +62,35 @@ function hasDamagedFile(record: VaultRecord, fileSizes: FileSizes) {
   );
 }
 
+/**
+ * Leaves out each file record without content. Any other record keeps its
+ * reference to a missing file, which tells a restore that it is incomplete.
+ */
+function selectContent(
+  source: BackupSource,
+  fileSizes: FileSizes,
+): BackupContent {
+  const records = source.records.filter(record =>
+    dropMissingFiles(record, fileSizes),
+  );
+  const fileIds = new Set(records.flatMap(getFileIds));
+  return {
+    records,
+    files: source.files,
+    fileSizes: new Map([...fileSizes].filter(([id]) => fileIds.has(id))),
+  };
+}
+
 async function writeFile(
   { clock, crypto, fileSystem }: BackupServices,
-  { records, files, fileSizes }: BackupSource & { fileSizes: FileSizes },
-  { path, passphrase }: { path: string; passphrase: string },
+  { records, files, fileSizes }: BackupContent,
+  { path, passphrase }: BackupTarget,
   { signal, onProgress }: BackupOptions,
 ) {
   const estimatedTotal =
     sumFileSizes(fileSizes.values()) +
     records.length * ESTIMATED_RECORD_BYTE_COUNT;
+  await fileSystem.remove(path);
   await assertFreeSpace(fileSystem, estimatedTotal);
 
   let writtenCount = 0;
@@ -90,10 +127,40 @@ async function writeFile(
   }
 }
 
+/**
+ * A damaged file can't be withdrawn from the stream. Damage is rare, so the
+ * files are checked only after a first attempt fails.
+ */
+async function writeIntactContent(
+  services: BackupServices,
+  source: BackupSource,
+  target: BackupTarget,
+  options: BackupOptions,
+) {
+  async function writeContent(fileSizes: FileSizes) {
+    const content = selectContent(source, fileSizes);
+    const byteCount = await writeFile(services, content, target, options);
+    return { ...content, byteCount };
+  }
+
+  const { files, records } = source;
+  const fileSizes = await readFileSizes(files, records, options);
+  try {
+    return await writeContent(fileSizes);
+  } catch (error) {
+    if (error instanceof CancelledError || error instanceof StorageFullError) {
+      throw error;
+    }
+    return writeContent(
+      await filterIntactFiles(files, fileSizes, 'checking', options),
+    );
+  }
+}
+
 /** Opens the file as a restore does, from the passphrase alone. */
 async function readBack(
   services: BackupServices,
-  { path, passphrase }: { path: string; passphrase: string },
+  { path, passphrase }: BackupTarget,
   options: BackupOptions,
 ) {
   options.onProgress?.('verifying', 0);
@@ -117,30 +184,21 @@ export async function writeBackup(
       `passphrase has fewer than ${MIN_PASSPHRASE_LENGTH} characters`,
     );
   }
-  const { crypto, fileSystem } = services;
-  // A file can't be withdrawn from the stream, so damage is found beforehand.
-  const intactSizes = await measureIntactFiles(
-    source.files,
-    source.records,
-    'checking',
-    options,
-  );
-  const records = source.records.flatMap(
-    record => dropMissingFiles(record, intactSizes) ?? [],
-  );
-  const fileIds = new Set(records.flatMap(getFileIds));
-  const fileSizes = new Map([...intactSizes].filter(([id]) => fileIds.has(id)));
-  const path = `${fileSystem.temporaryDirectory}/${createId(crypto)}`;
-  const target = { path, passphrase };
+  const { clock, fileSystem } = services;
+  const directory = getBackupDirectory(fileSystem);
+  const fileName = `Clasp-${toCalendarDate(clock.getTimeMs())}.clasp`;
+  const path = `${directory}/${fileName}`;
+  // The owner can't see a space that a keyboard or a paste adds at either end.
+  const target = { path, passphrase: passphrase.trim() };
 
   try {
-    // The system can delete the temporary directory while the app is running.
-    await detectStorageFull(
-      fileSystem,
-      fileSystem.createDirectory(fileSystem.temporaryDirectory),
+    await detectStorageFull(fileSystem, fileSystem.createDirectory(directory));
+    const { records, fileSizes, byteCount } = await writeIntactContent(
+      services,
+      source,
+      target,
+      options,
     );
-    const content = { records, files: source.files, fileSizes };
-    const byteCount = await writeFile(services, content, target, options);
     const verified = await readBack(services, target, options);
     const readCount = verified.records.length + verified.invalidRecordCount;
     if (readCount !== records.length) {
@@ -151,6 +209,7 @@ export async function writeBackup(
     throwIfAborted(options.signal);
     return {
       path,
+      fileName,
       byteCount,
       createdAt: verified.createdAt,
       records: verified.records,

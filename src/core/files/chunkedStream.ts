@@ -23,6 +23,12 @@ export interface StreamCipher {
   associatedDataPrefix: Uint8Array;
 }
 
+/** Returns the length of the plaintext, provided that the stream is intact. */
+export function getPlaintextLength(sealedLength: number): number {
+  const chunkCount = Math.floor(sealedLength / SEALED_CHUNK_LENGTH) + 1;
+  return Math.max(0, sealedLength - chunkCount * (NONCE_LENGTH + TAG_LENGTH));
+}
+
 function getChunkAssociatedData(
   prefix: Uint8Array,
   chunkIndex: number,

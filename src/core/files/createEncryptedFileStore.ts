@@ -6,7 +6,11 @@ import { concatBytes } from '../bytes';
 import { detectStorageFull } from '../detectStorageFull';
 import { DamagedFileError, throwIfAborted } from '../errors';
 import { createFileReader, createMemoryReader } from './byteReaders';
-import { decryptStream, encryptStream } from './chunkedStream';
+import {
+  decryptStream,
+  encryptStream,
+  getPlaintextLength,
+} from './chunkedStream';
 import type { ByteReader, EncryptedFileStore, TransferOptions } from './types';
 
 const UUID_BYTE_COUNT = 16;
@@ -69,6 +73,13 @@ export function createEncryptedFileStore({
     }
   }
 
+  async function getFileSize(fileId: string) {
+    const sealedLength = isUuid(fileId)
+      ? await fileSystem.getFileSize(getPath(fileId))
+      : null;
+    return sealedLength === null ? null : getPlaintextLength(sealedLength);
+  }
+
   async function readFile(
     fileId: string,
     onChunk: (chunk: Uint8Array) => Promise<void>,
@@ -79,7 +90,7 @@ export function createEncryptedFileStore({
     if (!isUuid(fileId)) {
       throw new DamagedFileError('fileId is not a UUID');
     }
-    if ((await fileSystem.getFileSize(getPath(fileId))) === null) {
+    if ((await getFileSize(fileId)) === null) {
       throw new DamagedFileError(`fileId ${fileId} has no file`);
     }
     await decryptStream(
@@ -116,6 +127,7 @@ export function createEncryptedFileStore({
         async () => (await writeFile(createMemoryReader(bytes))).fileId,
       ),
     readBytes: fileId => runOperation(() => readBytes(fileId)),
+    getFileSize: fileId => runOperation(() => getFileSize(fileId)),
     deleteFiles: fileIds => runOperation(() => deleteFiles(fileIds)),
     listFileIds: () =>
       runOperation(async () =>

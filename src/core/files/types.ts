@@ -34,6 +34,8 @@ export interface EncryptedFileStore {
   writeBytes(bytes: Uint8Array): Promise<string>;
   /** `readFile` for content that fits in memory, such as a thumbnail. */
   readBytes(fileId: string): Promise<Uint8Array>;
+  /** Returns the plaintext length, unauthenticated, or null without a file. */
+  getFileSize(fileId: string): Promise<number | null>;
   deleteFiles(fileIds: readonly string[]): Promise<void>;
   listFileIds(): Promise<string[]>;
 }

@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ImportSource } from '../core/import/types';
 
 export interface ImportJob {
+  /** The id of the file's record, which exists once the job has succeeded. */
+  recordId: string;
   source: ImportSource;
   directoryId: string | null;
   isCancelled: boolean;
@@ -40,8 +42,8 @@ export const importsSlice = createSlice({
     importProgressed(state, action: PayloadAction<number>) {
       state.fraction = action.payload;
     },
-    importFailed(state, action: PayloadAction<ImportFailure>) {
-      state.failures.push(action.payload);
+    importsFailed(state, action: PayloadAction<ImportFailure[]>) {
+      state.failures.push(...action.payload);
     },
     importEnded(state) {
       state.jobs.shift();
@@ -63,7 +65,7 @@ export const importsSlice = createSlice({
 export const {
   importsQueued,
   importProgressed,
-  importFailed,
+  importsFailed,
   importEnded,
   importsCancelled,
   importFailuresDismissed,

@@ -78,7 +78,8 @@ export function ImagesEditor({
         <PhotoCaptureModal
           title={t('documents.images.takePhoto')}
           guideAspectRatio={CARD_ASPECT_RATIO}
-          onCapture={addImages}
+          onCapture={photo => addImages([photo])}
+          onOpenMenu={() => setOverlay('menu')}
           onClose={() => setOverlay(null)}
         />
       )}

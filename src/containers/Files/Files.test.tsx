@@ -104,6 +104,16 @@ test('stores a scan in the open folder', async () => {
   );
 });
 
+test('the camera leads back to the other ways of adding a file', async () => {
+  await openDocuments();
+  await pressButton(/^Add to /);
+  await pressButton('Scan a page');
+  await pressButton('Add it another way');
+
+  await screen.findByRole('button', { name: 'Choose from photos' });
+  expect(screen.queryByText('Fit it inside the frame')).toBeNull();
+});
+
 test('renames a file', async () => {
   const services = await openDocuments([buildVaultFile()]);
   await pressButton('Actions for Lease.pdf');
@@ -115,6 +125,19 @@ test('renames a file', async () => {
   expect((await readStoredVault(services)).records).toMatchObject([
     { name: '2026/27 lease' },
   ]);
+});
+
+test('a renamed file is the newer version for a restore', async () => {
+  const file = buildVaultFile();
+  const services = await openDocuments([file]);
+  await pressButton('Actions for Lease.pdf');
+  await pressButton('Rename');
+  await fillField('Name', 'Renamed');
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: /^Renamed, PDF/ });
+  const [{ updatedAt }] = (await readStoredVault(services)).records;
+  expect(Date.parse(updatedAt)).toBeGreaterThan(Date.parse(file.updatedAt));
 });
 
 test('moves a file into a folder', async () => {

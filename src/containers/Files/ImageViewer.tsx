@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Image, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -30,14 +30,11 @@ export function ImageViewer({ uri, label }: { uri: string; label: string }) {
   const [hasFailed, setHasFailed] = useState(false);
   const zoom = useZoom(frame, fitInFrame(frame, aspectRatio));
 
-  useEffect(() => {
-    // Without the size, dragging is limited by the frame instead.
-    Image.getSize(
-      uri,
-      (width, height) => setAspectRatio(width / height),
-      () => setAspectRatio(null),
-    );
-  }, [uri]);
+  // Android's Image.getSize can't read a data URI. Without the size, dragging
+  // is limited by the frame instead.
+  function recordSize({ source }: { source?: Size }) {
+    setAspectRatio(source ? source.width / source.height : null);
+  }
 
   if (hasFailed) {
     return <PreviewFailure body={t('files.preview.unreadable')} />;
@@ -62,6 +59,7 @@ export function ImageViewer({ uri, label }: { uri: string; label: string }) {
               aria-label={label}
               source={{ uri }}
               resizeMode="contain"
+              onLoad={({ nativeEvent }) => recordSize(nativeEvent)}
               onError={() => setHasFailed(true)}
               style={{
                 position: 'absolute',

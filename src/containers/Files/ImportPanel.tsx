@@ -6,11 +6,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useVaultDispatch, useVaultSelector } from '../../hooks/useVaultStore';
 import { t } from '../../i18n';
-import {
-  importFailuresDismissed,
-  importsCancelled,
-} from '../../reducers/importsSlice';
-import { getJobName } from '../../reducers/importThunks';
+import { importsCancelled } from '../../reducers/importsSlice';
+import { dismissImportFailures, getJobName } from '../../reducers/importThunks';
 
 function ImportProgress() {
   const dispatch = useVaultDispatch();
@@ -72,7 +69,7 @@ function ImportFailures() {
         <IconButton
           icon="close"
           label={t('imports.dismiss')}
-          onPress={() => dispatch(importFailuresDismissed())}
+          onPress={() => dispatch(dismissImportFailures())}
         />
       </View>
       <ScrollView contentContainerClassName="gap-2 px-4">

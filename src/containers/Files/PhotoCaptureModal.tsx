@@ -10,31 +10,29 @@ import type { PhotoCameraHandle } from '../../device/views';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { usePickSources } from './usePickSources';
 
 interface PhotoCaptureModalProps {
   title: string;
   guideAspectRatio: number;
-  /** Receives the photo, or what was picked instead. Called after `onClose`. */
-  onCapture(sources: ImportSource[]): void;
+  /** Called after `onClose`. */
+  onCapture(photo: ImportSource): void;
+  /**
+   * Returns to the caller's menu. A picker must not open over the modal, which
+   * iOS can then fail to dismiss.
+   */
+  onOpenMenu(): void;
   onClose(): void;
 }
 
 export function PhotoCaptureModal({
   onCapture,
+  onOpenMenu,
   ...modalProps
 }: PhotoCaptureModalProps) {
   const { clock, haptics, views } = useServices();
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const { isBusy, runExclusively } = useExclusiveAction();
-
-  function closeWith(sources: ImportSource[]) {
-    modalProps.onClose();
-    onCapture(sources);
-  }
-  // The modal stays open, since iOS cannot present a picker while it closes.
-  const openPicker = usePickSources(closeWith);
 
   async function capturePhoto() {
     const bytes = await cameraRef.current?.capturePhoto().catch(() => null);
@@ -49,17 +47,15 @@ export function PhotoCaptureModal({
       clock.getTimeMs(),
       'jpg',
     );
-    closeWith([{ name, bytes }]);
+    modalProps.onClose();
+    onCapture({ name, bytes });
   }
 
   return (
     <CameraModal
       {...modalProps}
       purpose={t('files.camera.purpose')}
-      fallback={{
-        label: t('files.importPhotos'),
-        onPress: () => openPicker('pickPhotos'),
-      }}
+      fallback={{ label: t('files.camera.otherWays'), onPress: onOpenMenu }}
       renderCamera={props => <views.PhotoCamera ref={cameraRef} {...props} />}
       mainControl={
         <SpringPressable

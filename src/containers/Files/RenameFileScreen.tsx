@@ -27,7 +27,14 @@ function createRenameForm(
     type: 'file',
     schema,
     toValues: () => ({ name: file.name }),
-    toFields: ({ name }) => ({ ...file, name: normalizeFileName(name) }),
+    toFields: ({ name }) => ({
+      name: normalizeFileName(name),
+      directoryId: file.directoryId,
+      mime: file.mime,
+      size: file.size,
+      contentFileId: file.contentFileId,
+      thumbnailFileId: file.thumbnailFileId,
+    }),
   };
 }
 

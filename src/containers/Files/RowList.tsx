@@ -2,6 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from '../../components/ListCell';
+
 const COLUMN_COUNT = 2;
 const SCREEN_MARGIN = 16;
 
@@ -42,6 +44,7 @@ export function RowList({ rows }: { rows: ListRow[] }) {
   return (
     <FlashList
       data={rows}
+      CellRendererComponent={ListCell}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -86,7 +86,8 @@ export function useAddMenu({
           <PhotoCaptureModal
             title={t('files.scan')}
             guideAspectRatio={PAGE_ASPECT_RATIO}
-            onCapture={importSources}
+            onCapture={photo => importSources([photo])}
+            onOpenMenu={() => setOverlay('menu')}
             onClose={closeOverlay}
           />
         )}

@@ -75,6 +75,7 @@ export const files = {
       'The camera photographs your document straight into the vault. Nothing goes to your photo library.',
     hint: 'Fit it inside the frame',
     privacy: 'Saved only in your vault.',
+    otherWays: 'Add it another way',
     shutter: 'Take the photo',
     failed: 'That didn’t work. Please try again.',
   },
@@ -91,6 +92,7 @@ export const imports = {
   failedTitle_other: '{{count}} files weren’t added',
   added_one: 'File added.',
   added_other: '{{count}} files added.',
+  interrupted: 'Clasp locked or closed before this was added. Add it again.',
   refusals: {
     empty: 'This file is empty.',
     tooLarge: 'This file is over the 100 MB limit.',

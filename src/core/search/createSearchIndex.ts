@@ -1,10 +1,10 @@
 import type { VaultRecord } from '../../models/vaultRecord';
+import { forEachInSlices, waitForMs } from '../forEachInSlices';
 import {
   createEntryGroup,
   findGroupMatches,
   type EntryGroup,
 } from './entryGroup';
-import { forEachInSlices, waitForMs } from './forEachInSlices';
 import { parseQuery, type SearchTerm } from './parseQuery';
 import {
   containsTerm,

@@ -4,7 +4,6 @@ import type { Note } from '../../models/note';
 import type { CustomField } from '../../models/recordBase';
 import type { VaultRecord } from '../../models/vaultRecord';
 import type { WalletRecord } from '../../models/wallet';
-import { detectNetwork } from '../cards/cardNumber';
 import { getCardSummary } from '../cards/getCardSummary';
 import { formatDate } from '../dates/calendarDate';
 import {
@@ -19,6 +18,7 @@ import { getLoginSummary } from '../logins/getLoginSummary';
 import { foldSearchText, removeGrouping } from './foldSearchText';
 
 const MAX_NUMBER_LENGTH = 64;
+const DATE_SEPARATORS = ['/', '.', '-'];
 
 export interface SearchField {
   /** Shown before `text`, and not searched. */
@@ -48,17 +48,25 @@ function getNumberAliases(text: string): string[] {
     : [];
 }
 
+/** The ISO form, and the day-first forms with and without leading zeros. */
+function getDateAliases(date: string): string[] {
+  const padded = date.split('-').reverse();
+  const dayFirstForms = [padded, padded.map(Number)].flatMap(parts =>
+    DATE_SEPARATORS.map(separator => parts.join(separator)),
+  );
+  return [...new Set([date, ...dayFirstForms])];
+}
+
 function getDateFields(document: IdentityDocument): SearchField[] {
   return (['birthDate', 'issueDate', 'expiry'] as const).flatMap(name => {
     const date = document[name];
     if (!date) {
       return [];
     }
-    const dayFirst = date.split('-').reverse();
     return {
       label: t(`documents.${name}`),
       text: formatDate(date),
-      aliases: [date, dayFirst.join('/'), dayFirst.join('.')],
+      aliases: getDateAliases(date),
     };
   });
 }
@@ -109,17 +117,16 @@ function getCardContent(
   ...texts: (string | undefined)[]
 ): SearchContent {
   const { title, identifier } = getCardSummary(card);
-  return { title, subtitle: identifier, fields: createFields(...texts) };
+  return {
+    title,
+    subtitle: identifier,
+    fields: createFields(identifier, ...texts),
+  };
 }
 
 function getTypeContent(record: VaultRecord): SearchContent {
   switch (record.type) {
     case 'paymentCard':
-      return getCardContent(
-        record,
-        record.holder,
-        detectNetwork(record.number)?.name,
-      );
     case 'bankAccount':
       return getCardContent(record, record.holder);
     case 'loyaltyCard':

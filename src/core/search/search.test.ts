@@ -82,6 +82,14 @@ test.each([
     'forge',
   ],
   ['a pasted address', buildLogin(), 'https://www.mail.example.com/'],
+  [
+    'an address with a path',
+    buildLogin(),
+    'https://mail.example.com/login?a=1',
+  ],
+  ['a card’s network', buildPaymentCard(), 'visa'],
+  ['a card’s last four digits', buildPaymentCard(), '4242'],
+  ['a card’s kind', buildLoyaltyCard({ kind: 'membership' }), 'membership'],
   ['a file name', buildVaultFile(), 'lease.pdf'],
   ['a directory name', buildDirectory('Taxes'), 'x'],
   ['an allergy', buildMedicalCard({ allergies: ['Latex'] }), 'latex'],
@@ -93,6 +101,8 @@ test.each([
   ['a date in words', passport, '9 feb 1984'],
   ['an ISO date', passport, '1984-02-09'],
   ['a day-first date', passport, '09/02/1984'],
+  ['a date without leading zeros', passport, '9/2/1984'],
+  ['a date with dashes', passport, '09-02-1984'],
   ['text pasted with invisible characters', passport, '\u200epass\u200bport'],
   [
     'a custom field',
@@ -106,6 +116,12 @@ test.each([
 
 test.each([
   ['a card number', buildPaymentCard(), '4242 4242 4242 4242'],
+  ['an ungrouped card number', buildPaymentCard(), '4242424242424242'],
+  [
+    'a card’s first digits',
+    buildPaymentCard({ number: '5555555555554444' }),
+    '5555',
+  ],
   ['an IBAN', buildBankAccount(), 'DE89370400440532013000'],
   ['a gift card’s code', buildLoyaltyCard({ kind: 'gift' }), '4006381333931'],
   ['a licence key', buildLicence(), 'PSP7'],

@@ -1,7 +1,7 @@
 import type { Login } from '../../models/logins';
 import { getLoginSummary } from '../logins/getLoginSummary';
 import { createRecordSorter } from '../records/sortRecords';
-import { forEachInSlices } from '../search/forEachInSlices';
+import { forEachInSlices } from '../forEachInSlices';
 import { foldText } from '../text/foldText';
 import { getMonogram } from '../text/getMonogram';
 import { createMatchRules, type MatchRule } from './matchRules';
@@ -49,12 +49,15 @@ const sortLogins = createRecordSorter<Login>(login =>
   foldText(getLoginEntry(login).title),
 );
 
-/** Fills the cache in slices, so that a large vault does not block the screen. */
-export function cacheLoginEntries(
+/**
+ * Fills the cache in slices, so that a large vault does not block the screen.
+ * It resolves early when `signal` is aborted, since the cache is optional.
+ */
+export async function cacheLoginEntries(
   logins: Login[],
   signal: AbortSignal,
 ): Promise<void> {
-  return forEachInSlices(logins, signal, getLoginEntry);
+  await Promise.allSettled([forEachInSlices(logins, signal, getLoginEntry)]);
 }
 
 export function createAutofillSnapshot(logins: Login[]): AutofillSnapshot {

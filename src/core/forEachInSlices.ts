@@ -1,10 +1,23 @@
-import { throwIfAborted } from '../errors';
+import { throwIfAborted } from './errors';
 
 const SLICE_DURATION_MS = 6;
 
-/** Rejects with a CancelledError if `signal` is aborted by then. */
+/**
+ * Rejects with a CancelledError as soon as `signal` is aborted. Android pauses
+ * timers in the background, where a lock must not wait for one.
+ */
 export async function waitForMs(durationMs: number, signal: AbortSignal) {
-  await new Promise<void>(resolve => setTimeout(resolve, durationMs));
+  throwIfAborted(signal);
+  await new Promise<void>(resolve => {
+    const timer = setTimeout(finishWaiting, durationMs);
+    signal.addEventListener('abort', finishWaiting);
+
+    function finishWaiting() {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', finishWaiting);
+      resolve();
+    }
+  });
   throwIfAborted(signal);
 }
 

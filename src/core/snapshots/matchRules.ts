@@ -15,10 +15,34 @@ const HOST_OPTIONS = { allowPrivateDomains: true, extractHostname: false };
 /** Password managers export apps this way. A package name is not a domain. */
 const APP_SCHEME = /^(android|androidapp|android-app|iosapp):/i;
 
-/** Returns null unless `website`, as typed or pasted, is an address. */
+const MAIL_ADDRESS = /^[^/?#]*@/;
+/** A scheme's slashes, or a dot between labels. */
+const ADDRESS_MARK = /\/\/|[^.][.。][^.]/;
+const WRAPPING_PUNCTUATION = /^[<("'“‘„«]+|[>)"'”’“»,;!]+\.?$/g;
+const WILDCARD_LABEL = /(^|\/\/)\*\./;
+
+/** Drops a caption, a remark and the punctuation around a pasted address. */
+function findAddress(website: string): string | undefined {
+  const words = removeInvisibleCharacters(website)
+    .normalize('NFKC')
+    .trim()
+    .split(/\s+/)
+    .map(word =>
+      word.replace(WRAPPING_PUNCTUATION, '').replace(WILDCARD_LABEL, '$1'),
+    );
+  // A single label, such as "nas", is a host only when it stands alone.
+  return words.find(
+    word =>
+      (words.length === 1 || ADDRESS_MARK.test(word)) &&
+      !APP_SCHEME.test(word) &&
+      !MAIL_ADDRESS.test(word),
+  );
+}
+
+/** Returns null unless `website`, as typed or pasted, has an address. */
 function extractHost(website: string): string | null {
-  const text = removeInvisibleCharacters(website).normalize('NFKC').trim();
-  const host = APP_SCHEME.test(text) ? null : getHostname(text);
+  const address = findAddress(website);
+  const host = address ? getHostname(address) : null;
   if (!host || !/[\u0080-\uffff]/.test(host)) {
     return host;
   }

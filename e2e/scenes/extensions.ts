@@ -1,3 +1,4 @@
+import { MAIN_PASSCODE } from '../../dev/sampleVault/passcodes';
 import type { Phone } from '../support/Phone';
 import type { Scene } from '../support/scene';
 
@@ -17,6 +18,8 @@ export const scenes: Scene[] = [
       await phone.press('radio', 'Full number');
       await capture('bank-full');
       await phone.pressButton('Save');
+      await capture('bank-full-passcode');
+      await phone.enterPasscode(MAIN_PASSCODE);
       await phone.pressButton('Choose a loyalty card');
       await capture('barcode-matrix');
       await phone.pressButton(/^City Transit,/);
@@ -64,6 +67,8 @@ export const scenes: Scene[] = [
       await phone.press('radio', 'Full number');
       await capture('long-editor');
       await phone.pressButton('Save');
+      await phone.enterPasscode(MAIN_PASSCODE);
+      await phone.waitForText('Add a widget');
       await capture('long-widgets');
     },
   },
@@ -73,6 +78,8 @@ export const scenes: Scene[] = [
       await openSetting(phone, /^AutoFill/);
       await capture('autofill-off');
       await phone.press('switch', 'Use AutoFill');
+      await capture('autofill-passcode');
+      await phone.enterPasscode(MAIN_PASSCODE);
       await phone.waitForText('One more step');
       await capture('autofill-pending');
       await phone.setDeviceState({ isAutofillProvider: true });

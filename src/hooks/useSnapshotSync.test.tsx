@@ -10,6 +10,7 @@ import {
   pressButton,
   renderUnlockedApp,
   restartApp,
+  suspendApp,
   unlockApp,
 } from '../../test/support/renderApp';
 import { serializeScreen, wipeVault } from '../../test/support/securitySteps';
@@ -100,6 +101,14 @@ test('a lock and an unlock rewrite nothing', async () => {
   expect(copyPublishedBytes(services)).toEqual(expectedBytes);
 });
 
+test('a return to the foreground rebuilds no snapshot', async () => {
+  const services = await renderAppWithSnapshots();
+  const deriveHkdf = jest.spyOn(services.crypto, 'deriveHkdf');
+  await suspendApp(services, 1000);
+  await waitForSnapshots();
+  expect(deriveHkdf).not.toHaveBeenCalled();
+});
+
 test('replaces a lost widget key at the next unlock', async () => {
   const services = await renderAppWithSnapshots();
   await lockApp();
@@ -120,7 +129,7 @@ describe('the decoy', () => {
     const services = await renderAppWithSnapshots();
     const expectedBytes = copyPublishedBytes(services);
     await switchToDecoy();
-    await toggleAutofill();
+    await toggleAutofill(DECOY_PASSCODE);
     await toggleAutofill();
     expect(copyPublishedBytes(services)).toEqual(expectedBytes);
   });
@@ -145,14 +154,17 @@ describe('the decoy', () => {
   test.each([
     ['Widgets', openWidgetSettings],
     ['AutoFill', openAutofillSettings],
-    ['enabled AutoFill', () => toggleAutofill().then(openAutofillSettings)],
+    [
+      'enabled AutoFill',
+      passcode => toggleAutofill(passcode).then(openAutofillSettings),
+    ],
   ])('has the same %s screen as the main vault', async (_, openScreen) => {
     await renderUnlockedApp({ hasDecoy: true });
-    await openScreen();
+    await openScreen(MAIN_PASSCODE);
     const mainScreen = serializeScreen();
     await pressButton('Back');
     await switchToDecoy();
-    await openScreen();
+    await openScreen(DECOY_PASSCODE);
     expect(serializeScreen()).toBe(mainScreen);
   });
 });

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import {
+  checkAutofillKey,
   selectAutofillLogins,
   syncAutofillSnapshot,
   syncWidgetSnapshot,
@@ -16,19 +17,28 @@ function useSync(
 ): void {
   const dispatch = useVaultDispatch();
   const source = useVaultSelector(selectSource);
-  const { appLifecycle } = useServices();
 
   useEffect(() => {
     // A failure never reaches a save. The next change or unlock retries.
-    const startSync = () => void Promise.allSettled([dispatch(syncSnapshot())]);
-    startSync();
-    // A biometric may have been enrolled while the app was in the background.
-    return appLifecycle.subscribe(state => state === 'active' && startSync());
-  }, [appLifecycle, dispatch, syncSnapshot, source]);
+    void Promise.allSettled([dispatch(syncSnapshot())]);
+  }, [dispatch, syncSnapshot, source]);
 }
 
 /** Keeps both snapshots equal to the open vault, once its first screen shows. */
 export function useSnapshotSync(): void {
+  const dispatch = useVaultDispatch();
+  const { appLifecycle } = useServices();
   useSync(selectChosenCards, syncWidgetSnapshot);
   useSync(selectAutofillLogins, syncAutofillSnapshot);
+
+  useEffect(
+    () =>
+      appLifecycle.subscribe(state => {
+        // A biometric may have been enrolled while the app was in the background.
+        if (state === 'active') {
+          void Promise.allSettled([dispatch(checkAutofillKey())]);
+        }
+      }),
+    [appLifecycle, dispatch],
+  );
 }

@@ -93,6 +93,30 @@ test('a sync that runs after a lock leaves the snapshot in place', async () => {
   expect(await readTitles()).toEqual(['Everyday']);
 });
 
+test('an edit just before a lock still reaches the widget snapshot', async () => {
+  const { store, access, readTitles } = await openVaultWithWidget();
+  await store.dispatch(
+    commitRecords({ putRecords: [{ ...card, name: 'Groceries' }] }),
+  );
+  await Promise.all([store.dispatch(syncWidgetSnapshot()), access.lock()]);
+  expect(await readTitles()).toEqual(['Groceries']);
+});
+
+test('a deletion just before a lock still reaches the widget snapshot', async () => {
+  const { store, access, readTitles } = await openVaultWithWidget();
+  await store.dispatch(commitRecords({ deleteRecordIds: [card.id] }));
+  await Promise.all([store.dispatch(syncWidgetSnapshot()), access.lock()]);
+  expect(await readTitles()).toEqual([]);
+});
+
+test('a lock does not cancel the first build of a large AutoFill snapshot', async () => {
+  const records = Array.from({ length: 2000 }, () => buildLogin());
+  const { store, access, services } = await openVaultStore({ records });
+  await store.dispatch(setAutofillEnabled(true));
+  await Promise.all([store.dispatch(syncAutofillSnapshot()), access.lock()]);
+  expect(services.extensions.snapshots.has('autofill')).toBe(true);
+});
+
 test('a write that is under way during a wipe does not outlive it', async () => {
   const { store, services, access, session } = await openVaultWithWidget();
   const { extensions } = services;

@@ -22,19 +22,22 @@ export function selectAutofillLogins(state: VaultState): Login[] | null {
 }
 
 /**
- * Queues `task`, which must read the store before its first `await`. A lock
- * empties the store, and that must not be published as an empty vault.
+ * Queues `task`. A lock waits for it before it empties the store, so a change
+ * made just before the lock is still published. After a lock it does nothing.
  */
-function runSnapshotTask(
+async function runSnapshotTask(
   { services, session }: ThunkContext,
   kind: SnapshotKind,
   task: (publisher: Publisher) => Promise<void>,
 ): Promise<void> {
-  return enqueueSnapshotTask(async () => {
-    if (!session.signal.aborted) {
-      await task(createSnapshotPublisher(services, session, kind));
-    }
-  });
+  if (session.signal.aborted) {
+    return;
+  }
+  await session.runBeforeClose(entries =>
+    enqueueSnapshotTask(() =>
+      task(createSnapshotPublisher(services, session.vaultId, entries, kind)),
+    ),
+  );
 }
 
 export function syncWidgetSnapshot(): VaultThunk<Promise<void>> {
@@ -51,6 +54,28 @@ export function syncWidgetSnapshot(): VaultThunk<Promise<void>> {
     });
 }
 
+/** A new key would open to whoever enrolled, so only the owner makes one. */
+function disableInvalidatedAutofill(
+  publisher: Publisher,
+): VaultThunk<Promise<void>> {
+  return async dispatch => {
+    await publisher.remove();
+    await dispatch(updateExtensions({ wasAutofillInvalidated: true }));
+    await dispatch(updateSettings({ autofillEnabled: false }));
+  };
+}
+
+/** Turns AutoFill off if a new biometric enrollment has invalidated its key. */
+export function checkAutofillKey(): VaultThunk<Promise<void>> {
+  return (dispatch, getState, context) =>
+    runSnapshotTask(context, 'autofill', async publisher => {
+      const isEnabled = getState().settings.autofillEnabled;
+      if (isEnabled && !(await publisher.hasUsableKey())) {
+        await dispatch(disableInvalidatedAutofill(publisher));
+      }
+    });
+}
+
 export function syncAutofillSnapshot(): VaultThunk<Promise<void>> {
   return (dispatch, getState, context) =>
     runSnapshotTask(context, 'autofill', async publisher => {
@@ -59,10 +84,7 @@ export function syncAutofillSnapshot(): VaultThunk<Promise<void>> {
         return publisher.remove();
       }
       if (!(await publisher.hasUsableKey())) {
-        // A new key would open to whoever enrolled, so only the owner makes one.
-        await publisher.remove();
-        await dispatch(updateExtensions({ wasAutofillInvalidated: true }));
-        return dispatch(updateSettings({ autofillEnabled: false }));
+        return dispatch(disableInvalidatedAutofill(publisher));
       }
       // The suffix list and the IDNA tables are loaded on first use.
       const { cacheLoginEntries, createAutofillSnapshot } =

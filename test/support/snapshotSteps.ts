@@ -5,7 +5,8 @@ import { openSnapshot } from '../../src/core/snapshots/envelope';
 import { enqueueSnapshotTask } from '../../src/core/snapshots/snapshotPublisher';
 import { readWidgetSnapshot } from '../../src/core/snapshots/widgetSnapshot';
 import type { FakeServices } from '../fakes/createFakeServices';
-import { openTab, press, pressButton } from './renderApp';
+import { enterPasscode, openTab, press, pressButton } from './renderApp';
+import { MAIN_PASSCODE } from './setUpVault';
 
 /** Waits for every snapshot task that has been queued. */
 export function waitForSnapshots() {
@@ -57,9 +58,13 @@ export async function openAutofillSettings() {
 }
 
 /** From Home, flips the AutoFill switch and returns to Settings. */
-export async function toggleAutofill() {
+export async function toggleAutofill(passcode = MAIN_PASSCODE) {
   await openAutofillSettings();
   await press('switch', 'Use AutoFill');
+  if (screen.queryByText('Enter your current passcode')) {
+    await enterPasscode(passcode);
+    await screen.findByRole('switch', { name: 'Use AutoFill', checked: true });
+  }
   await waitForSnapshots();
   await pressButton('Back');
   await waitForSnapshots();

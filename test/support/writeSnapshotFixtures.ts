@@ -15,7 +15,10 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { createAutofillSnapshot } from '../../src/core/snapshots/autofillSnapshot';
-import { sealSnapshot } from '../../src/core/snapshots/envelope';
+import {
+  encodeSnapshot,
+  sealSnapshot,
+} from '../../src/core/snapshots/envelope';
 import { createWidgetSnapshot } from '../../src/core/snapshots/widgetSnapshot';
 import { KEY_LENGTH } from '../../src/device/crypto';
 import type { SnapshotKind } from '../../src/device/extensions';
@@ -33,7 +36,12 @@ async function writeSnapshot(
 ): Promise<void> {
   const crypto = createNodeCrypto();
   const key = crypto.getRandomBytes(KEY_LENGTH);
-  const sealed = await sealSnapshot(crypto, kind, key, snapshot);
+  const sealed = await sealSnapshot(
+    crypto,
+    kind,
+    key,
+    encodeSnapshot(snapshot),
+  );
   const path = join(outputDirectory, kind);
   writeFileSync(`${path}.snapshot`, sealed);
   writeFileSync(`${path}.key`, key);

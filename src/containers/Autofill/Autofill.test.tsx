@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildLogin } from '../../../test/builders/buildLogin';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
+  enterPasscode,
   lockApp,
   press,
   pressButton,
@@ -10,6 +11,10 @@ import {
   suspendApp,
   unlockApp,
 } from '../../../test/support/renderApp';
+import {
+  WRONG_PASSCODE,
+  WRONG_PASSCODE_MESSAGE,
+} from '../../../test/support/securitySteps';
 import {
   openAutofillSettings,
   readPublishedLogins,
@@ -50,6 +55,18 @@ test('turning it on publishes the logins without a prompt', async () => {
     { username: login.username, password: login.password },
   ]);
   expect(services.keyStore.promptCount).toBe(0);
+});
+
+test('cannot be turned on without the passcode', async () => {
+  const services = await renderUnlockedApp({ records: [login] });
+  await openAutofillSettings();
+  await press('switch', 'Use AutoFill');
+  await enterPasscode(WRONG_PASSCODE);
+  await screen.findByText(WRONG_PASSCODE_MESSAGE);
+  await pressButton('Back');
+  await waitForSnapshots();
+  expect(getSwitch()).not.toBeChecked();
+  expect(services.extensions.keys.size).toBe(0);
 });
 
 test('turning it off removes the snapshot and its key', async () => {

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { describeBiometric } from '../../components/BiometricIcon';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
@@ -16,6 +18,7 @@ import { useVaultDispatch, useVaultSelector } from '../../hooks/useVaultStore';
 import { t } from '../../i18n';
 import { setAutofillEnabled } from '../../reducers/snapshotThunks';
 import type { VaultScreenProps } from '../../routes/vaultStack';
+import { PasscodeConfirmation } from '../Settings/PasscodeConfirmation';
 import { AutofillStatusView } from './AutofillStatusView';
 import { useAutofillStatus } from './useAutofillStatus';
 
@@ -29,6 +32,7 @@ export function AutofillScreen({ navigation }: VaultScreenProps<'Autofill'>) {
   const dispatch = useVaultDispatch();
   const { showError } = useToast();
   const { runExclusively } = useExclusiveAction();
+  const [isVerifying, setIsVerifying] = useState(false);
   const status = useAutofillStatus();
   const biometricKind = useBiometricKind();
   const wasInvalidated = useVaultSelector(
@@ -43,6 +47,19 @@ export function AutofillScreen({ navigation }: VaultScreenProps<'Autofill'>) {
     );
   }
 
+  if (isVerifying) {
+    return (
+      <PasscodeConfirmation
+        headerTitle={t('autofill.title')}
+        body={t('autofill.verifyBody', { name: biometric.name })}
+        onVerified={() => {
+          setIsVerifying(false);
+          setEnabled(true);
+        }}
+        onLeave={() => setIsVerifying(false)}
+      />
+    );
+  }
   return (
     <Screen>
       <ScreenHeader title={t('autofill.title')} onLeave={navigation.goBack} />
@@ -60,7 +77,7 @@ export function AutofillScreen({ navigation }: VaultScreenProps<'Autofill'>) {
             title={t('autofill.toggle')}
             disabled={!biometricKind && !isEnabled}
             isOn={isEnabled}
-            onChange={setEnabled}
+            onChange={isOn => (isOn ? setIsVerifying(true) : setEnabled(false))}
           />
         </Group>
         <StepList

@@ -40,27 +40,28 @@ export function WidgetEditorScreen({
   );
   const [firstCard] = cards;
 
+  if (firstCard) {
+    return (
+      <WidgetForm
+        cards={cards}
+        initialValues={storedChoice ?? { card: firstCard, display: 'last4' }}
+        isStored={!!storedChoice}
+      />
+    );
+  }
   return (
     <Screen>
       <ScreenHeader
         title={t(`widgets.${type}.name`)}
         onLeave={navigation.goBack}
       />
-      {firstCard ? (
-        <WidgetForm
-          cards={cards}
-          initialValues={storedChoice ?? { card: firstCard, display: 'last4' }}
-          isStored={!!storedChoice}
-        />
-      ) : (
-        <EmptyState
-          icon={WALLET_ICONS[type]}
-          title={t(`widgets.${type}.emptyTitle`)}
-          body={t(`widgets.${type}.emptyBody`)}
-          addLabel={t(`widgets.${type}.emptyAction`)}
-          onAdd={() => navigation.navigate('CardEditor', { type })}
-        />
-      )}
+      <EmptyState
+        icon={WALLET_ICONS[type]}
+        title={t(`widgets.${type}.emptyTitle`)}
+        body={t(`widgets.${type}.emptyBody`)}
+        addLabel={t(`widgets.${type}.emptyAction`)}
+        onAdd={() => navigation.navigate('CardEditor', { type })}
+      />
     </Screen>
   );
 }

@@ -8,6 +8,8 @@ import { Group } from '../../components/Group';
 import { Notice } from '../../components/Notice';
 import { RadioRow } from '../../components/RadioRow';
 import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { getCardSummary } from '../../core/cards/getCardSummary';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
@@ -25,6 +27,7 @@ import {
   saveWidgetChoice,
 } from '../../reducers/snapshotThunks';
 import type { VaultThunk } from '../../reducers/store';
+import { PasscodeConfirmation } from '../Settings/PasscodeConfirmation';
 import { CardPickerRow } from './CardPickerRow';
 import { WidgetPreview } from './WidgetPreview';
 
@@ -46,7 +49,12 @@ export function WidgetForm({
   const { isBusy, runExclusively } = useExclusiveAction();
   const [{ card, display }, setValues] = useState(initialValues);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const [isVerifying, setIsVerifying] = useState(false);
   const initialCard = initialValues.card;
+  const title = t(`widgets.${card.type}.name`);
+  const wasFullNumberShown =
+    card.id === initialCard.id && initialValues.display === 'full';
+  const needsPasscode = display === 'full' && !wasFullNumberShown;
   // On a short screen the warning would otherwise appear below the fold.
   const isDisplayFirst = useIsCompact() && card.type === 'paymentCard';
 
@@ -70,6 +78,20 @@ export function WidgetForm({
     }
   }
 
+  if (isVerifying) {
+    return (
+      <PasscodeConfirmation
+        headerTitle={title}
+        body={t('widgets.verifyBody')}
+        onVerified={() => {
+          setIsVerifying(false);
+          saveChoice();
+        }}
+        onLeave={() => setIsVerifying(false)}
+      />
+    );
+  }
+
   const cardGroup = (
     <Group title={t('widgets.cardSection')}>
       <CardPickerRow cards={cards} selectedCard={card} onChange={selectCard} />
@@ -77,7 +99,8 @@ export function WidgetForm({
   );
 
   return (
-    <>
+    <Screen>
+      <ScreenHeader title={title} onLeave={navigation.goBack} />
       <ScrollContent hasFooter>
         <WidgetPreview family="medium" card={card} display={display} />
         {!isDisplayFirst && cardGroup}
@@ -115,7 +138,7 @@ export function WidgetForm({
         <Button
           label={t('actions.save')}
           isBusy={isBusy}
-          onPress={saveChoice}
+          onPress={needsPasscode ? () => setIsVerifying(true) : saveChoice}
         />
       </Footer>
       {isConfirmingRemoval && (
@@ -129,6 +152,6 @@ export function WidgetForm({
           onClose={() => setIsConfirmingRemoval(false)}
         />
       )}
-    </>
+    </Screen>
   );
 }

@@ -5,12 +5,18 @@ import {
   buildPaymentCard,
 } from '../../../test/builders/buildWalletRecords';
 import {
+  enterPasscode,
   press,
   pressButton,
   renderUnlockedApp,
   restartApp,
   unlockApp,
 } from '../../../test/support/renderApp';
+import {
+  WRONG_PASSCODE,
+  WRONG_PASSCODE_MESSAGE,
+} from '../../../test/support/securitySteps';
+import { MAIN_PASSCODE } from '../../../test/support/setUpVault';
 import {
   chooseWidgetCard,
   openWidgetSettings,
@@ -69,10 +75,35 @@ test('republishes a chosen card when its display changes', async () => {
   await pressButton('Everyday, Last 4 digits');
   await press('radio', 'Full number');
   await pressButton('Save');
+  await enterPasscode(MAIN_PASSCODE);
   await screen.findByRole('button', { name: 'Everyday, Full number' });
   expect((await readPublishedWidgets(services))?.bankCards).toMatchObject([
     { fullNumber: '4242 4242 4242 4242' },
   ]);
+});
+
+test('does not publish a full number without the passcode', async () => {
+  const services = await openBankCardEditor();
+  await press('radio', 'Full number');
+  await pressButton('Save');
+  await enterPasscode(WRONG_PASSCODE);
+  await screen.findByText(WRONG_PASSCODE_MESSAGE);
+  expect(await readPublishedWidgets(services)).toBeNull();
+});
+
+test('keeps the choice when the passcode step is left', async () => {
+  await openBankCardEditor();
+  await press('radio', 'Full number');
+  await pressButton('Save');
+  await pressButton('Back');
+  expect(screen.getByRole('radio', { name: 'Full number' })).toBeChecked();
+});
+
+test('tells iOS users that Edit Widget assigns a chosen card', async () => {
+  await renderUnlockedApp({ records });
+  await chooseWidgetCard('bank');
+  await openWidgetSettings();
+  expect(screen.getByText(/^To show a chosen card.*Edit Widget/)).toBeTruthy();
 });
 
 test('does not offer a card that is already chosen', async () => {

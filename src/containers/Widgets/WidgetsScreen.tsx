@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AddRow } from '../../components/AddRow';
 import { Group } from '../../components/Group';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -52,6 +53,9 @@ export function WidgetsScreen({ navigation }: VaultScreenProps<'Widgets'>) {
         <Text variant="secondary" color="textSecondary" className="px-1">
           {t('widgets.intro')}
         </Text>
+        {platform === 'ios' && chosenCards.length > 0 && (
+          <Notice tone="info" message={t('widgets.iosAssignment')} />
+        )}
         {sections.map(({ type, cards }) => (
           <Group key={type} title={t(`widgets.${type}.section`)}>
             {cards.map(({ card, display }) => (

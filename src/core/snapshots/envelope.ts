@@ -9,13 +9,16 @@ function getAssociatedData(kind: SnapshotKind): Uint8Array {
   return encodeUtf8(`clasp/snapshot/${SNAPSHOT_VERSION}/${kind}`);
 }
 
+export function encodeSnapshot(snapshot: object): Uint8Array {
+  return encodeUtf8(JSON.stringify(snapshot));
+}
+
 export function sealSnapshot(
   crypto: CryptoProvider,
   kind: SnapshotKind,
   key: Uint8Array,
-  snapshot: object,
+  plaintext: Uint8Array,
 ): Promise<Uint8Array> {
-  const plaintext = encodeUtf8(JSON.stringify(snapshot));
   return crypto.encrypt(key, plaintext, getAssociatedData(kind));
 }
 
@@ -30,13 +33,12 @@ export async function openSnapshot<T>(
   return plaintext && (JSON.parse(decodeUtf8(plaintext)) as T);
 }
 
-/** A keyed hash that changes with `snapshot` and with the format version. */
+/** A keyed hash that changes with `plaintext` and with the format version. */
 export function hashSnapshot(
   crypto: CryptoProvider,
   kind: SnapshotKind,
   key: Uint8Array,
-  snapshot: object,
+  plaintext: Uint8Array,
 ): Promise<Uint8Array> {
-  const plaintext = encodeUtf8(JSON.stringify(snapshot));
   return crypto.deriveHkdf(plaintext, key, getAssociatedData(kind));
 }

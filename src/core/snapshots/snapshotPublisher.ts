@@ -7,10 +7,11 @@ import {
   type SnapshotKind,
 } from '../../device/extensions';
 import type { Services } from '../../device/services';
+import type { VaultId } from '../../models/vaultId';
 import { createTaskQueue } from '../createTaskQueue';
 import { zeroKeyAfter } from '../vault/keys';
-import type { VaultSession } from '../vault/types';
-import { hashSnapshot, sealSnapshot } from './envelope';
+import type { EntryStore } from '../vault/types';
+import { encodeSnapshot, hashSnapshot, sealSnapshot } from './envelope';
 
 /** What the main vault keeps about one snapshot. Both values are base64. */
 interface SnapshotState {
@@ -44,16 +45,17 @@ const DECOY_PUBLISHER: SnapshotPublisher = {
 /** The decoy's publisher succeeds without reading or changing anything. */
 export function createSnapshotPublisher(
   { crypto, extensions }: Pick<Services, 'crypto' | 'extensions'>,
-  session: VaultSession,
+  vaultId: VaultId,
+  entries: EntryStore,
   kind: SnapshotKind,
 ): SnapshotPublisher {
-  if (session.vaultId !== 'main') {
+  if (vaultId !== 'main') {
     return DECOY_PUBLISHER;
   }
   const entryName = `${kind}Snapshot`;
-  const readState = () => session.readEntry<SnapshotState>(entryName);
+  const readState = () => entries.readEntry<SnapshotState>(entryName);
   const writeState = (state: SnapshotState | null) =>
-    session.writeEntry(entryName, state);
+    entries.writeEntry(entryName, state);
 
   async function storeKey(key: Uint8Array) {
     // If a step fails, no copy remains that differs from the system's key.
@@ -67,11 +69,14 @@ export function createSnapshotPublisher(
     key: Uint8Array,
     snapshot: object,
   ) {
-    const hash = fromByteArray(await hashSnapshot(crypto, kind, key, snapshot));
+    const plaintext = encodeSnapshot(snapshot);
+    const hash = fromByteArray(
+      await hashSnapshot(crypto, kind, key, plaintext),
+    );
     if (hash === state.hash) {
       return;
     }
-    const sealed = await sealSnapshot(crypto, kind, key, snapshot);
+    const sealed = await sealSnapshot(crypto, kind, key, plaintext);
     // An interruption must not leave the old hash beside the new snapshot.
     await writeState({ ...state, hash: null });
     await extensions.writeSnapshot(kind, sealed);

@@ -8,7 +8,7 @@ import {
 import { createNodeCrypto } from '../../../test/fakes/createNodeCrypto';
 import { decodeModules } from '../../../test/support/decodeBarcode';
 import type { WidgetCard, WidgetDisplay } from '../../models/widgets';
-import { openSnapshot, sealSnapshot } from './envelope';
+import { encodeSnapshot, openSnapshot, sealSnapshot } from './envelope';
 import { createWidgetSnapshot, type WidgetSnapshot } from './widgetSnapshot';
 
 const crypto = createNodeCrypto();
@@ -27,7 +27,12 @@ async function readAsWidget(
   display: WidgetDisplay = 'last4',
 ): Promise<WidgetSnapshot> {
   const snapshot = await createWidgetSnapshot([{ card, display }]);
-  const sealed = await sealSnapshot(crypto, 'widgets', key, snapshot);
+  const sealed = await sealSnapshot(
+    crypto,
+    'widgets',
+    key,
+    encodeSnapshot(snapshot),
+  );
   const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12))
     .setAAD(Buffer.from('clasp/snapshot/1/widgets'))
     .setAuthTag(sealed.subarray(-16));
@@ -99,6 +104,11 @@ test('an id is percent-encoded in its link', async () => {
 });
 
 test('a snapshot of one kind does not open as the other', async () => {
-  const sealed = await sealSnapshot(crypto, 'autofill', key, { logins: [] });
+  const sealed = await sealSnapshot(
+    crypto,
+    'autofill',
+    key,
+    encodeSnapshot({ logins: [] }),
+  );
   expect(await openSnapshot(crypto, 'widgets', key, sealed)).toBeNull();
 });

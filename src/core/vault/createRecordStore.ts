@@ -119,9 +119,7 @@ export function createRecordStore(
       'SELECT id, sealed FROM entries WHERE id = ?',
       [name],
     );
-    const value = row ? await decryptRow<T>('entry', row) : null;
-    throwIfAborted(lockSignal);
-    return value;
+    return row ? decryptRow<T>('entry', row) : null;
   }
 
   async function writeEntry(name: string, value: unknown) {

@@ -5,7 +5,7 @@ import { throwIfAborted } from '../errors';
 import { createEncryptedFileStore } from '../files/createEncryptedFileStore';
 import { createRecordStore } from './createRecordStore';
 import { getAssociatedData } from './format';
-import type { VaultSession } from './types';
+import type { EntryStore, VaultSession } from './types';
 import { getFilesDirectory, openVaultDatabase } from './vaultStorage';
 
 /** The session owns `dataKey` from here on, and zeroes it when it closes. */
@@ -48,6 +48,11 @@ export async function openVaultSession(
     signal,
   );
 
+  const entries: EntryStore = {
+    readEntry: name => enqueue(() => store.readEntry(name)),
+    writeEntry: (name, value) => enqueue(() => store.writeEntry(name, value)),
+  };
+
   return {
     vaultId,
     signal,
@@ -62,8 +67,13 @@ export async function openVaultSession(
     }),
     readRecords: () => runQuery(() => store.readRecords()),
     commit: change => runQuery(() => store.commit(change)),
-    readEntry: name => runQuery(() => store.readEntry(name)),
+    async readEntry<T>(name: string) {
+      const value = await runQuery(() => store.readEntry<T>(name));
+      throwIfAborted(signal);
+      return value;
+    },
     writeEntry: (name, value) => runQuery(() => store.writeEntry(name, value)),
+    runBeforeClose: task => runOperation(() => task(entries)),
     close() {
       closing ??= releaseResources();
       lockController.abort();

@@ -12,6 +12,8 @@ export interface RecordChange<T extends StoredRecord = StoredRecord> {
   deleteRecordIds?: string[];
 }
 
+export type EntryStore = Pick<VaultSession, 'readEntry' | 'writeEntry'>;
+
 /** An unlocked vault. After `close`, every method rejects. */
 export interface VaultSession {
   readonly vaultId: VaultId;
@@ -31,6 +33,8 @@ export interface VaultSession {
   readEntry<T>(name: string): Promise<T | null>;
   /** A null `value` deletes the entry. */
   writeEntry(name: string, value: unknown): Promise<void>;
+  /** Runs `task`, which `close` waits for. `entries` works until it ends. */
+  runBeforeClose<T>(task: (entries: EntryStore) => Promise<T>): Promise<T>;
   /** Finishes the writes already requested, then zeroes the data key. */
   close(): Promise<void>;
 }

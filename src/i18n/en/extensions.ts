@@ -3,6 +3,8 @@ export const extensions = {
     title: 'Widgets',
     intro:
       'Cards you choose here can be seen without your passcode. Security codes never appear.',
+    iosAssignment:
+      'To show a chosen card, touch and hold the widget, tap Edit Widget and pick it there.',
     placeholderTitle: 'Choose a card',
     paymentCard: {
       name: 'Bank-card widget',
@@ -26,6 +28,7 @@ export const extensions = {
     displays: { last4: 'Last 4 digits', full: 'Full number' },
     fullNumberWarning:
       'Anyone who can see your screen can read this number, without your passcode.',
+    verifyBody: 'Then the widget can show the full number.',
     barcodeNotice:
       'Tap the widget to show this code at full brightness. It needs no passcode, so anyone holding your phone can scan it.',
     remove: 'Remove from widgets',
@@ -50,6 +53,7 @@ export const extensions = {
   autofill: {
     title: 'AutoFill',
     toggle: 'Use AutoFill',
+    verifyBody: 'Then {{name}} can fill in your logins.',
     off: {
       value: 'Off',
       title: 'Sign in without typing',

@@ -1,13 +1,15 @@
+import { removeUnsavedBackups } from '../core/backup/unsavedBackups';
 import type { VaultRecord } from '../models/vaultRecord';
 import { loadDrafts, persistDrafts } from './draftsSlice';
 import { loadExtensions } from './extensionsSlice';
+import { loadImportFailures } from './importThunks';
 import { recordsLoaded } from './recordsSlice';
 import { deleteUnreferencedFiles } from './recordThunks';
 import { loadSettings } from './settingsSlice';
 import { vaultClosed, type VaultThunk } from './store';
 
 export function loadVault(): VaultThunk<Promise<void>> {
-  return async (dispatch, _, { session }) => {
+  return async (dispatch, _, { services, session }) => {
     const [contents, fileIds] = await Promise.all([
       session.readRecords<VaultRecord>(),
       session.files.listFileIds(),
@@ -16,6 +18,8 @@ export function loadVault(): VaultThunk<Promise<void>> {
       dispatch(loadExtensions()),
     ]);
     dispatch(recordsLoaded(contents));
+    await dispatch(loadImportFailures());
+    void removeUnsavedBackups(services.fileSystem);
     // A damaged record may reference any file, so every file is kept for it.
     if (contents.damagedRecordIds.length === 0) {
       void dispatch(deleteUnreferencedFiles(fileIds));

@@ -48,6 +48,15 @@ test('a damaged decoy keeps the main vault although the key store then fails', a
   expect(await readMainRecordIds()).toEqual(['main-record']);
 });
 
+test('a status check does not widen the start-over of a damaged decoy', async () => {
+  await reachDamagedDecoy();
+  await device.manager.getStatus();
+  device.services.keyStore.isDeviceSecretUnreadable = true;
+  await Promise.allSettled([device.manager.startOver()]);
+  device.services.keyStore.isDeviceSecretUnreadable = false;
+  expect(await readMainRecordIds()).toEqual(['main-record']);
+});
+
 test('starting over from a damaged main vault keeps the decoy', async () => {
   damageVault('main');
   await device.manager.unlockWithPasscode(MAIN_PASSCODE);
@@ -57,7 +66,7 @@ test('starting over from a damaged main vault keeps the decoy', async () => {
   expect(await readRecordIds(decoy)).toEqual(['decoy-record']);
 });
 
-test('a damaged vault is not erased without its passcode', async () => {
+test('starting over after a decoy unlock does not erase a damaged main vault', async () => {
   damageVault('main');
   await device.manager.unlockWithPasscode(MAIN_PASSCODE);
   await device.unlock(DECOY_PASSCODE);

@@ -58,7 +58,7 @@ export function createVaultManager(
   const { fileSystem, keyStore } = services;
   const enqueue = createTaskQueue();
   let openVault: { session: VaultSession; dataKey: Uint8Array } | undefined;
-  /** The vault that was found damaged after its passcode or key matched. */
+  /** Set while the vault that the last unlock matched is damaged. */
   let damagedVaultId: VaultId | undefined;
 
   function withContext<T>(action: (context: SlotContext) => Promise<T>) {
@@ -68,10 +68,7 @@ export function createVaultManager(
   }
 
   function runOperation<T>(operation: () => Promise<T>) {
-    return enqueue(() => {
-      damagedVaultId = undefined;
-      return catchFault(fileSystem, operation());
-    });
+    return enqueue(() => catchFault(fileSystem, operation()));
   }
 
   function closeSession() {
@@ -125,6 +122,7 @@ export function createVaultManager(
     try {
       const session = await openVaultSession(services, vaultId, dataKey);
       openVault = { session, dataKey };
+      damagedVaultId = undefined;
       return { ...SUCCESS, session };
     } catch (error) {
       dataKey.fill(0);

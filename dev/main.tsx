@@ -7,19 +7,20 @@ import { applyFontScale } from './accessibility/applyFontScale';
 import { deviceControls } from './device/deviceControls';
 import { getDeviceState } from './device/deviceState';
 import { takeLaunchOptions } from './device/launchOptions';
-import { runStorageAction } from './device/storageActions';
+import { addStandInTimers } from './device/standInTimers';
+import { prepareStorage } from './device/storageActions';
 import { Panel } from './panel/Panel';
 import { PhoneSafeArea } from './PhoneSafeArea';
 import { createPreviewServices } from './standIns/createPreviewServices';
 
 async function launchApp(appElement: HTMLElement): Promise<void> {
-  const { storageAction, launchUrl = null } = takeLaunchOptions();
-  const services = createPreviewServices(launchUrl);
+  const options = takeLaunchOptions();
+  const services = addStandInTimers(
+    createPreviewServices(options.launchUrl ?? null),
+  );
   // A phone has its fonts before the first layout.
   await Promise.all(Array.from(document.fonts, font => font.load()));
-  if (storageAction) {
-    await runStorageAction(storageAction, services);
-  }
+  await prepareStorage(options, services);
   const { fontScale } = getDeviceState();
   if (fontScale !== 1) {
     applyFontScale(fontScale);

@@ -3,7 +3,8 @@ import { getComponentProps } from './getComponentProps';
 const MIN_TARGET_SIZE = 44;
 const MAX_QUOTED_LENGTH = 40;
 const IMPLICIT_ROLE_SELECTOR = 'a[href], button, input, textarea';
-const CONTROL_SELECTOR = `${IMPLICIT_ROLE_SELECTOR}, [tabindex="0"]`;
+// react-native-web traps a modal's focus between two presentational elements.
+const CONTROL_SELECTOR = `${IMPLICIT_ROLE_SELECTOR}, [tabindex="0"]:not([role="presentation"], [role="none"])`;
 // Icons are characters of the Private Use Areas.
 const ICON_PATTERN = /\p{Private_Use}/gu;
 

@@ -4,12 +4,14 @@ import { invalidateAutofillKey } from '../standIns/extensions';
 import { linkEvents, notificationPressEvents } from '../standIns/system';
 import { createBootState, getDeviceState, setDeviceState } from './deviceState';
 import { restartApp, type LaunchOptions } from './launchOptions';
+import { getStandInTimes } from './standInTimers';
 
 /** What the panel and the browser tests can do to the simulated phone. */
 export const deviceControls = {
   getState: getDeviceState,
   setState: setDeviceState,
   auditScreen,
+  getStandInTimes,
   /** Passes through `inactive`, as iOS does. */
   sendToBackground(): void {
     setDeviceState({ lifecycleState: 'inactive' });

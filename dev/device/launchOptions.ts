@@ -1,3 +1,5 @@
+import type { VaultRecord } from '../../src/models/vaultRecord';
+
 /** A change to the device's storage, made while the app is not running. */
 export type StorageAction =
   | 'reset'
@@ -8,6 +10,10 @@ export type StorageAction =
 
 export interface LaunchOptions {
   storageAction?: StorageAction;
+  /** Added to the main vault after `storageAction`. */
+  addedRecords?: VaultRecord[];
+  /** How many records of `createMixedRecords` to add as well. */
+  mixedRecordCount?: number;
   /** The deep link that launches the app. */
   launchUrl?: string;
 }

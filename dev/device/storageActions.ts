@@ -1,13 +1,17 @@
 import { clear } from 'idb-keyval';
 
+import { createVaultManager } from '../../src/core/vault/createVaultManager';
 import { FORMAT_VERSION } from '../../src/core/vault/format';
 import type { StorageServices } from '../../src/device/services';
+import type { VaultRecord } from '../../src/models/vaultRecord';
+import { createMixedRecords } from '../sampleVault/createMixedRecords';
 import {
   createEmptyVault,
   createSampleVault,
 } from '../sampleVault/createVault';
+import { MAIN_PASSCODE } from '../sampleVault/passcodes';
 import { resetDeviceState } from './deviceState';
-import type { StorageAction } from './launchOptions';
+import type { LaunchOptions, StorageAction } from './launchOptions';
 
 async function resetDevice(): Promise<void> {
   resetDeviceState();
@@ -29,7 +33,7 @@ async function executeOnStoredDatabase(
   }
 }
 
-export async function runStorageAction(
+async function runStorageAction(
   action: StorageAction,
   services: StorageServices,
 ): Promise<void> {
@@ -55,5 +59,31 @@ export async function runStorageAction(
         'header.sqlite',
         `PRAGMA user_version = ${FORMAT_VERSION + 1}`,
       );
+  }
+}
+
+async function addRecords(services: StorageServices, records: VaultRecord[]) {
+  const manager = createVaultManager(services, {
+    onVaultErased: async () => undefined,
+  });
+  const result = await manager.unlockWithPasscode(MAIN_PASSCODE);
+  if (result.status !== 'success') {
+    throw new Error(`unlockWithPasscode returned ${JSON.stringify(result)}`);
+  }
+  await result.session.commit({ putRecords: records });
+  await result.session.close();
+}
+
+/** Makes the changes that `options` asks for, before the app starts. */
+export async function prepareStorage(
+  { storageAction, addedRecords = [], mixedRecordCount = 0 }: LaunchOptions,
+  services: StorageServices,
+): Promise<void> {
+  if (storageAction) {
+    await runStorageAction(storageAction, services);
+  }
+  const records = [...addedRecords, ...createMixedRecords(mixedRecordCount)];
+  if (records.length > 0) {
+    await addRecords(services, records);
   }
 }

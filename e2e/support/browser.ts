@@ -14,26 +14,25 @@ const OFFLINE_FLAGS = [
   '--no-first-run',
 ];
 
-function findChromium(): string {
-  const executablePath =
+export const NO_CHROMIUM_MESSAGE =
+  'Chromium is not on PATH. Install it or set CHROMIUM_PATH.';
+
+export function findChromium(): string | undefined {
+  return (
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(path.delimiter)
       .flatMap(directory =>
         EXECUTABLE_NAMES.map(name => path.join(directory, name)),
       )
-      .find(existsSync);
-  if (!executablePath) {
-    throw new Error(
-      'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
-    );
-  }
-  return executablePath;
+      .find(existsSync)
+  );
 }
 
 export function launchBrowser(): Promise<Browser> {
-  return chromium.launch({
-    executablePath: findChromium(),
-    args: OFFLINE_FLAGS,
-  });
+  const executablePath = findChromium();
+  if (!executablePath) {
+    throw new Error(NO_CHROMIUM_MESSAGE);
+  }
+  return chromium.launch({ executablePath, args: OFFLINE_FLAGS });
 }

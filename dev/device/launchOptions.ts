@@ -6,6 +6,8 @@ export type StorageAction =
   | 'loadSampleVault'
   | 'loadEmptyVault'
   | 'damageRecord'
+  | 'damageVault'
+  | 'damageHeader'
   | 'raiseFormatVersion';
 
 export interface LaunchOptions {

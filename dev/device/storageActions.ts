@@ -53,6 +53,18 @@ async function runStorageAction(
         `UPDATE records SET sealed = zeroblob(length(sealed))
          WHERE rowid = (SELECT max(rowid) FROM records)`,
       );
+    case 'damageVault':
+      return executeOnStoredDatabase(
+        services,
+        'main/vault.sqlite',
+        'DROP TABLE records',
+      );
+    case 'damageHeader':
+      return executeOnStoredDatabase(
+        services,
+        'header.sqlite',
+        'DROP TABLE header',
+      );
     case 'raiseFormatVersion':
       return executeOnStoredDatabase(
         services,

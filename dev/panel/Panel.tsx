@@ -58,6 +58,10 @@ export function Panel() {
         />
         <div className="buttons">
           <button onClick={restartWith('damageRecord')}>Damage a record</button>
+          <button onClick={restartWith('damageVault')}>Damage the vault</button>
+          <button onClick={restartWith('damageHeader')}>
+            Damage the header
+          </button>
           <button onClick={restartWith('raiseFormatVersion')}>
             Use a newer format
           </button>

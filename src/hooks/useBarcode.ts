@@ -8,6 +8,8 @@ import { getErrorMessage } from '../core/getErrorMessage';
 import type { BarcodeFormat } from '../models/barcodeFormat';
 
 interface BarcodeState {
+  /** The input that this result belongs to. */
+  text?: string;
   modules?: BarcodeModules;
   /** For users. */
   error?: string;
@@ -20,7 +22,7 @@ export function useBarcode(format: BarcodeFormat, text: string): BarcodeState {
   useEffect(() => {
     let isCurrent = true;
     const showState = (nextState: BarcodeState) =>
-      isCurrent && setState(nextState);
+      isCurrent && setState({ ...nextState, text });
     encodeBarcode(format, text).then(
       result =>
         showState(

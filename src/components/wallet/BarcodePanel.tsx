@@ -8,6 +8,7 @@ import { ColorSchemeContext, useTheme } from '../../hooks/useTheme';
 import { t } from '../../i18n';
 import type { BarcodeFormat } from '../../models/barcodeFormat';
 import { BarcodeSymbol } from './BarcodeSymbol';
+import { CardScrim } from './CardScrim';
 import { CardText } from './CardText';
 
 const PADDING = 8;
@@ -34,7 +35,9 @@ export function BarcodePanel({ format, code, bounds }: BarcodePanelProps) {
         className="items-center justify-center rounded-tile border border-dashed"
         style={{ height: linearHeight, borderColor: colors.text }}
       >
-        <CardText variant="caption">{t('barcode.placeholder')}</CardText>
+        <CardScrim>
+          <CardText variant="caption">{t('barcode.placeholder')}</CardText>
+        </CardScrim>
       </View>
     );
   }

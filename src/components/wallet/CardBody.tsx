@@ -11,6 +11,7 @@ import type { WalletCard } from '../../models/wallet';
 import { MASK } from '../FieldButtons';
 import { Icon } from '../Icon';
 import { BarcodePanel } from './BarcodePanel';
+import { CardScrim } from './CardScrim';
 import { CardText } from './CardText';
 import { WALLET_ICONS } from './walletIcons';
 
@@ -70,7 +71,10 @@ export function CardBody({ card, bounds, isRevealed }: CardBodyProps) {
   )?.variant;
 
   return (
-    <View aria-hidden className="h-2/3 justify-between">
+    <CardScrim
+      aria-hidden
+      className={card.artFileId ? 'h-auto' : 'h-[70%] justify-between'}
+    >
       <CardText
         variant={numberVariant ?? 'monoSmall'}
         numberOfLines={2}
@@ -88,6 +92,6 @@ export function CardBody({ card, bounds, isRevealed }: CardBodyProps) {
           <Icon name={WALLET_ICONS[card.type]} />
         )}
       </View>
-    </View>
+    </CardScrim>
   );
 }

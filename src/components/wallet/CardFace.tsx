@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +7,7 @@ import type { WalletCard } from '../../models/wallet';
 import { Icon } from '../Icon';
 import { RecordMarks } from '../record/RecordMarks';
 import { CardBody } from './CardBody';
+import { CardScrim } from './CardScrim';
 import { CardSurface, getCardHeight } from './CardSurface';
 import { CardText } from './CardText';
 
@@ -65,30 +65,32 @@ export function CardFace({
         style={{ padding: layout.padding, paddingTop: 0 }}
       >
         <View
-          className={clsx(
-            'flex-row items-center gap-1.5',
-            hasStripButton && 'pr-8',
-          )}
+          className="flex-row items-center justify-between gap-5"
           style={{ height: STRIP_HEIGHT }}
         >
-          <CardText variant={layout.title} className="mr-1 flex-1">
-            {title}
-          </CardText>
-          <RecordMarks record={card} />
-          {expiryAlert && (
-            <Icon
-              name={
-                expiryAlert.state === 'expired'
-                  ? 'alert-circle'
-                  : 'clock-outline'
-              }
-              size={16}
-            />
-          )}
-          {!!detail && (
-            <CardText variant={layout.detail} className="max-w-[60%]">
-              {detail}
-            </CardText>
+          <CardScrim className="shrink">
+            <CardText variant={layout.title}>{title}</CardText>
+          </CardScrim>
+          {(!!detail || card.pinned || card.favourite) && (
+            <CardScrim className="min-h-8 max-w-[75%] flex-row items-center gap-1.5">
+              <RecordMarks record={card} />
+              {expiryAlert && (
+                <Icon
+                  name={
+                    expiryAlert.state === 'expired'
+                      ? 'alert-circle'
+                      : 'clock-outline'
+                  }
+                  size={16}
+                />
+              )}
+              {!!detail && (
+                <CardText variant={layout.detail} className="shrink">
+                  {detail}
+                </CardText>
+              )}
+              {hasStripButton && <View className="w-6" />}
+            </CardScrim>
           )}
         </View>
         {!isCovered && (

@@ -6,8 +6,8 @@ import { ColorSchemeContext } from '../../hooks/useTheme';
 import { getPalette } from '../../styles/palettes';
 import { CARD_ASPECT_RATIO, CardLineArt } from '../CardLineArt';
 import { PaletteSurface } from '../PaletteSurface';
+import { HasCardArtContext } from './CardScrim';
 
-/** At 55%, the scrim gives white text a contrast of 4.5 on any photo. */
 function CardArt({ uri }: { uri: string }) {
   return (
     <View
@@ -20,7 +20,6 @@ function CardArt({ uri }: { uri: string }) {
         resizeMode="cover"
         style={StyleSheet.absoluteFill}
       />
-      <View className="flex-1 bg-black/55" />
     </View>
   );
 }
@@ -56,7 +55,7 @@ export function CardSurface({
       <ColorSchemeContext
         value={hasArt ? 'dark' : getPalette(palette).colorScheme}
       >
-        {children}
+        <HasCardArtContext value={hasArt}>{children}</HasCardArtContext>
       </ColorSchemeContext>
     </PaletteSurface>
   );

@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import { GroupItem } from '../../components/Group';
+import { ListCell } from '../../components/ListCell';
 import { SectionLabel } from '../../components/SectionLabel';
 import { hasCode, type LoginListItem } from '../../core/logins/loginList';
 import { t } from '../../i18n';
@@ -49,6 +50,7 @@ export function LoginList({ items, unpinnedTitle }: LoginListProps) {
         keyExtractor={item => item.key}
         getItemType={getItemType}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       />

@@ -5,7 +5,6 @@ import { useMemo, useState } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { EmptyState, NoFavourites } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
-import { MessageView } from '../../components/MessageView';
 import { TabScreen } from '../../components/TabScreen';
 import { getLoginSummary } from '../../core/logins/getLoginSummary';
 import {
@@ -25,9 +24,9 @@ import { LoginList } from './LoginList';
 /** Each entry of the add menu has the name of the filter that lists it. */
 const ENTRY_KINDS = ['passwords', 'codes', 'apiKeys'] as const;
 const ENTRY_TILES = {
-  passwords: { icon: 'key-outline', palette: getPaletteIndex('amber') },
-  codes: { icon: 'qrcode-scan', palette: getPaletteIndex('cobalt') },
-  apiKeys: { icon: 'code-braces', palette: getPaletteIndex('teal') },
+  passwords: { icon: 'key-outline', paletteName: 'amber' },
+  codes: { icon: 'qrcode-scan', paletteName: 'cobalt' },
+  apiKeys: { icon: 'code-braces', paletteName: 'teal' },
 } as const;
 
 const selectSortedRecords = createSelector(
@@ -74,15 +73,13 @@ export function LoginsScreen() {
     return filter === 'favourites' ? (
       <NoFavourites onShowAll={() => setFilter('all')} />
     ) : (
-      <MessageView
-        icon={ENTRY_TILES[filter].icon}
+      <EmptyState
+        {...ENTRY_TILES[filter]}
+        shape="square"
         title={t(`logins.entries.${filter}.emptyTitle`)}
         body={t(`logins.entries.${filter}.emptyBody`)}
-        action={{
-          icon: 'plus',
-          label: t(`logins.entries.${filter}.add`),
-          onPress: () => addEntry(filter),
-        }}
+        addLabel={t(`logins.entries.${filter}.add`)}
+        onAdd={() => addEntry(filter)}
       />
     );
   }
@@ -122,7 +119,8 @@ export function LoginsScreen() {
         <ActionSheet
           title={t('logins.addMenu')}
           actions={ENTRY_KINDS.map(kind => ({
-            ...ENTRY_TILES[kind],
+            icon: ENTRY_TILES[kind].icon,
+            palette: getPaletteIndex(ENTRY_TILES[kind].paletteName),
             title: t(`logins.entries.${kind}.title`),
             subtitle: t(`logins.entries.${kind}.hint`),
             onPress: () => addEntry(kind),

@@ -1,7 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { View, type ViewProps } from 'react-native';
-import { useSharedValue, withSpring } from 'react-native-reanimated';
+import type { ViewProps } from 'react-native';
+import {
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 
+import { ListCell } from '../../components/ListCell';
 import type { WalletRecord } from '../../models/wallet';
 import { SPRING } from '../../styles/motion';
 import { DeckCard } from './DeckCard';
@@ -14,12 +19,12 @@ function StackedCell({
   style,
   ...props
 }: ViewProps & { index: number }) {
-  return <View {...props} style={[style, { zIndex: index }]} />;
+  return <ListCell {...props} style={[style, { zIndex: index }]} />;
 }
 
 /** The virtualised stack of cards. It fans out when it is mounted. */
 export function Deck({ records }: { records: WalletRecord[] }) {
-  const overlap = useSharedValue(INITIAL_OVERLAP);
+  const overlap = useSharedValue(useReducedMotion() ? 0 : INITIAL_OVERLAP);
   const lastIndex = records.length - 1;
 
   return (

@@ -1,14 +1,11 @@
 import { getMonthEndDate } from '../dates/expiry';
+import { findMonthName, MONTH_NAME } from '../dates/findMonthName';
 import { normalizeCode } from '../text/normalizeCode';
 
 export interface CardExpiry {
   month: number;
   year: number;
 }
-
-const MONTH_NAME = /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*/;
-const MONTH_ABBREVIATIONS =
-  'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 // Each pattern reads the numbers of the text, joined by single spaces.
 const MONTH_FIRST = /^(0?[1-9]|1[0-2]) ?((?:20)?\d{2})$/;
@@ -19,10 +16,7 @@ const YEAR_FIRST =
 export function parseCardExpiry(text: string): CardExpiry | null {
   const numbers = normalizeCode(text)
     .toLowerCase()
-    .replace(
-      MONTH_NAME,
-      (_, name: string) => ` ${MONTH_ABBREVIATIONS.indexOf(name) + 1} `,
-    )
+    .replace(MONTH_NAME, name => ` ${findMonthName(name)} `)
     // Dropping the letter of "1O/29" would turn October into January.
     .replace(/o(?=\d)|(?<=\d)o/g, '0')
     .replace(/\b[il](?=\d)|(?<=\d)[il]\b/g, '1')

@@ -187,6 +187,8 @@ export const wallet = {
     unavailable: 'This barcode can’t be drawn',
     tooDense:
       'This code is very long, so scanners may not read it from a phone.',
+    digitGrouping:
+      'Spaces and dashes become part of the barcode. Most cards leave them out.',
     errors: {
       empty: 'Enter the card’s number, or scan its barcode.',
       digitCount: '{{format}} needs {{expected}} digits. You have {{actual}}.',

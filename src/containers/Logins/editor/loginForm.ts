@@ -5,7 +5,6 @@ import {
   lineRule,
   textRule,
 } from '../../../components/form/formRules';
-import { getDefaultTitle } from '../../../core/logins/getLoginSummary';
 import {
   parsePositiveInteger,
   parseTotpText,
@@ -68,14 +67,12 @@ export const loginForm: RecordForm<'login', LoginValues> = {
     notes: login?.notes ?? '',
     code: toCodeValues(login?.totp ?? null),
   }),
-  toFields({ title, website, username, password, notes, code }) {
-    const fields = {
-      website: website.trim(),
-      username: username.trim(),
-      password,
-      notes,
-      totp: toTotp(code),
-    };
-    return { ...fields, title: title.trim() || getDefaultTitle(fields) };
-  },
+  toFields: ({ title, website, username, password, notes, code }) => ({
+    title: title.trim(),
+    website: website.trim(),
+    username: username.trim(),
+    password,
+    notes,
+    totp: toTotp(code),
+  }),
 };

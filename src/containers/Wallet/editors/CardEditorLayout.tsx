@@ -14,6 +14,7 @@ import type { RecordEditor } from '../../../hooks/useRecordEditor';
 import { t } from '../../../i18n';
 import type { WalletCard } from '../../../models/wallet';
 import { CardArtRow } from './CardArtRow';
+import { useCardArt } from './useCardArt';
 
 const PREVIEW_WIDTH = 264;
 
@@ -35,11 +36,15 @@ export function CardEditorLayout<Values extends object>({
   isSaveDisabled,
   children,
 }: CardEditorLayoutProps<Values>) {
+  const art = useCardArt(
+    fileId => void editor.formik.setFieldValue('artFileId', fileId),
+  );
+
   return (
     <EditorScreen
       editor={editor}
       title={t(`wallet.types.${preview.type}.${editor.isNew ? 'new' : 'edit'}`)}
-      isSaveDisabled={isSaveDisabled}
+      isSaveDisabled={isSaveDisabled || art.isAdding}
     >
       <View className="-mb-2 gap-2">
         <View className="items-center">
@@ -49,7 +54,7 @@ export function CardEditorLayout<Values extends object>({
       </View>
       {children}
       <Group>
-        <CardArtRow />
+        <CardArtRow {...art} />
         {hasExpiry && <ReminderToggleRow />}
         <PinToggleRow />
       </Group>

@@ -52,6 +52,32 @@ describe('loyalty card', () => {
     ).toBeOnTheScreen();
   });
 
+  test('warns that printed grouping becomes part of a Code 128', async () => {
+    await openLoyaltyCard();
+    await fillField('Card number', '1234 5678 9012');
+    expect(
+      await screen.findByText(/become part of the barcode/),
+    ).toBeOnTheScreen();
+  });
+
+  test('previews a long Aztec code after typing pauses', async () => {
+    await openLoyaltyCard();
+    await chooseFormat('Aztec');
+    await fillField('Card number', 'ticket '.repeat(30));
+    expect(
+      await screen.findByRole('img', { name: 'Aztec barcode' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('disables Save for a long Aztec code that does not fit', async () => {
+    await openLoyaltyCard();
+    await chooseFormat('Aztec');
+    await fillField('Card number', '1'.repeat(5000));
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    await screen.findByText('That’s too long for Aztec.');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
   test('stores the code without its printed spaces', async () => {
     const services = await openLoyaltyCard();
     await chooseFormat('EAN-13');

@@ -164,6 +164,25 @@ describe('card art', () => {
     expect(existsSync(renderImage.mock.calls[0][0])).toBe(false);
   });
 
+  test('disables Save while it is being added', async () => {
+    const services = await fillCard();
+    jest
+      .spyOn(services.thumbnailer, 'renderImage')
+      .mockReturnValue(new Promise(() => {}));
+    await pickPhoto(services);
+    await screen.findByText('Adding…');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('leaves the picked files of a running import', async () => {
+    const services = await fillCard();
+    services.pickers.nextFiles = [PHOTO];
+    const [queued] = await services.pickers.pickFiles({ allowsMultiple: true });
+    await pickPhoto(services);
+    await screen.findByText('Photo');
+    expect(existsSync(queued.path)).toBe(true);
+  });
+
   test('says when a photo cannot be opened', async () => {
     const services = await fillCard();
     services.thumbnailer.isFailing = true;

@@ -1,34 +1,46 @@
-// Usage: tsx scripts/suffixParentDomains.ts, after each tldts upgrade.
-// Lists the registrable domains that contain a public suffix. tldts has no API
-// to enumerate its rules, so this walks its trie: any other copy of the Public
-// Suffix List would disagree with the one that the app matches against.
-import { writeFileSync } from 'node:fs';
+// Usage: tsx scripts/suffixParentDomains.ts <path of public_suffix_list.dat>
+// Adds the registrable domains that contain a public suffix to OUTPUT_PATH. The
+// list is at https://publicsuffix.org/list/, and in Debian's `publicsuffix`.
+import { readFileSync, writeFileSync } from 'node:fs';
+import { domainToASCII } from 'node:url';
 
-import { getDomain } from 'tldts';
-import { version } from 'tldts/package.json';
-import * as trie from 'tldts/src/data/trie';
+import { getDomain, getPublicSuffix } from 'tldts';
+
+import stored from '../src/core/snapshots/suffixParentDomains.json';
 
 const OUTPUT_PATH = 'src/core/snapshots/suffixParentDomains.json';
+const HOST_OPTIONS = { allowPrivateDomains: true };
 
-let labelOffset = 0;
-const edges = Array.from(trie.edgeChild, (childNode, edgeIndex) => {
-  const start = labelOffset;
-  labelOffset += trie.edgeLength[edgeIndex] ?? 0;
-  return { childNode, label: trie.labelText.slice(start, labelOffset) };
-});
-
-/** Returns each host at or below `node` that has a rule beneath it. */
-function listParentHosts(node: number, labels: string[]): string[] {
-  const nodeEdges = edges.slice(trie.edgeStart[node], trie.edgeStart[node + 1]);
-  const descendants = nodeEdges.flatMap(({ childNode, label }) =>
-    listParentHosts(childNode, [label, ...labels]),
-  );
-  return nodeEdges.length > 0 ? [labels.join('.'), ...descendants] : [];
+/** For `a.b.c` and `*.b.c` alike, returns `b.c` and `c`. */
+function listParentHosts(rule: string): string[] {
+  const [, ...labels] = rule.split('.');
+  return labels.map((_, index) => domainToASCII(labels.slice(index).join('.')));
 }
 
-const domains = listParentHosts(trie.rulesRoot, [])
-  .filter(host => getDomain(host, { allowPrivateDomains: true }) === host)
-  .sort();
+function isRegistrableDomain(host: string): boolean {
+  return getDomain(host, HOST_OPTIONS) === host;
+}
 
-const output = { tldtsVersion: version, domains };
+/** False for a rule that the list has dropped by the version in tldts. */
+function isCurrentRule(rule: string): boolean {
+  const suffix = domainToASCII(rule.replace('*', 'any'));
+  return getPublicSuffix(suffix, HOST_OPTIONS) === suffix;
+}
+
+const [listPath] = process.argv.slice(2);
+if (!listPath) {
+  throw new Error('the path of public_suffix_list.dat is required');
+}
+const rules = readFileSync(listPath, 'utf8').match(/^(?!\/\/)\S+/gm) ?? [];
+
+// Stored domains stay: dropping one widens AutoFill's matches, and the given
+// list can be older than the one in tldts.
+const hosts = [
+  ...stored.domains.map(domainToASCII),
+  ...rules.filter(isCurrentRule).flatMap(listParentHosts),
+];
+const output = {
+  source: 'Public Suffix List, https://publicsuffix.org, MPL-2.0',
+  domains: [...new Set(hosts)].filter(isRegistrableDomain).sort(),
+};
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(output, null, 2)}\n`);

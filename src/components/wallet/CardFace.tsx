@@ -68,7 +68,7 @@ export function CardFace({
           className="flex-row items-center justify-between gap-5"
           style={{ height: STRIP_HEIGHT }}
         >
-          <CardScrim className="shrink">
+          <CardScrim className="min-h-8 shrink justify-center">
             <CardText variant={layout.title}>{title}</CardText>
           </CardScrim>
           {(!!detail || card.pinned || card.favourite) && (

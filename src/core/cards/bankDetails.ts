@@ -43,6 +43,9 @@ function getIbanError(iban: string): string | null {
   if (valid) {
     return null;
   }
+  if (/[^A-Z\d]/.test(iban)) {
+    return t('wallet.errors.ibanCharacters');
+  }
   const country = iban.slice(0, 2);
   const expected = countrySpecs[country]?.chars;
   if (!expected) {
@@ -61,6 +64,9 @@ function getIbanError(iban: string): string | null {
 }
 
 function getBicError(bic: string): string | null {
+  if (/[^A-Z\d]/.test(bic)) {
+    return t('wallet.errors.bicCharacters');
+  }
   if (bic.length !== 8 && bic.length !== 11) {
     return t('wallet.errors.bicLength', { count: bic.length });
   }

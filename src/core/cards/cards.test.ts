@@ -143,6 +143,13 @@ test.each([
   expect(BANK_PARSERS[field](text)).toEqual({ normalized, error: null });
 });
 
+test.each([
+  ['iban', 'DE89/3704/0044/0532/0130/00'],
+  ['bic', 'DEUT_DE_FF'],
+])('names the stray characters in the %s %j', (field, text) => {
+  expect(BANK_PARSERS[field](text).error).toMatch(/only the letters A to Z/);
+});
+
 test('says how long an IBAN of its country is', () => {
   expect(parseIban('GB82 WEST 1234').error).toBe(
     'An IBAN that starts with GB has 22 characters. You have 12.',

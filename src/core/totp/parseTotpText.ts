@@ -56,6 +56,7 @@ const OTHER_CONTENT = /^[a-z][a-z\d+.-]*:|\w\.[a-z]{2,}(?:[/?]|$)|^[{[]/i;
 /** A line of words after a link. Its case tells it from a wrapped secret. */
 const SECRET_WITH_WORDS =
   /secret=(?:[A-Z2-7=]+\s[^&=]*[a-z]|[a-z2-7=]+\s[^&=]*[A-Z])[^&=]*$/;
+const SENTENCE_END = /[.,;]$/;
 /** The code that a service asks for, which can also be valid base32. */
 const ONE_TIME_CODE = /^\d{6,8}$/;
 
@@ -77,7 +78,8 @@ function createFailure(reason: TotpFailureReason): TotpParseResult {
   return { valid: false, reason };
 }
 
-function parseBareSecret(text: string): TotpParseResult {
+function parseBareSecret(input: string): TotpParseResult {
+  const text = input.replace(SENTENCE_END, '');
   const secret = normalizeBase32(text);
   if (secret === '') {
     return createFailure('missingSecret');

@@ -5,6 +5,8 @@ export const USUAL_SECRET_LENGTH = 16;
 
 const CAPTION =
   /^(?:(?:your|the|setup|secret)\s+)*(?:secret|key)(?:\s+is)?(?:\s*:|\s*=(?=\w)|\s)/i;
+/** In any language. The space tells it from a URI's scheme. */
+const CAPTION_WITH_COLON = /^[\p{L} ]+:\s/u;
 const WORD = /^[a-z]+$/i;
 const UPPER_CASE_SECRET = new RegExp(
   `(?:^| )(?:[A-Z2-7-] ?){${USUAL_SECRET_LENGTH},}(?= |$)`,
@@ -12,7 +14,10 @@ const UPPER_CASE_SECRET = new RegExp(
 
 /** Removes "Secret key:", "Your key is" and the like from the start of `text`. */
 export function removeCaption(text: string): string {
-  return text.replace(CAPTION, '');
+  return text.replace(
+    CAPTION_WITH_COLON.test(text) ? CAPTION_WITH_COLON : CAPTION,
+    '',
+  );
 }
 
 /** Whether a service could have printed one secret in groups of these lengths. */

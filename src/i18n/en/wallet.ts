@@ -101,12 +101,14 @@ export const wallet = {
       expiry: 'Enter a month and a year, like 08/29.',
       cvv: 'A security code has 3 or 4 digits.',
       seats: 'Enter a whole number from 1 to {{limit, number}}.',
+      ibanCharacters: 'An IBAN has only the letters A to Z and digits.',
       ibanCountry: 'An IBAN starts with the code of a country that uses them.',
       ibanLength:
         'An IBAN that starts with {{country}} has {{expected}} characters. You have {{actual}}.',
       ibanFormat:
         'This IBAN has a letter or digit in the wrong place. Look for O typed as 0, or the reverse.',
       ibanChecksum: 'This IBAN doesn’t add up. Check it for a typo.',
+      bicCharacters: 'A SWIFT/BIC has only the letters A to Z and digits.',
       bicLength: 'A SWIFT/BIC has 8 or 11 characters. You have {{count}}.',
       bicFormat:
         'A SWIFT/BIC starts with four letters and a country code, like DEUTDEFF.',

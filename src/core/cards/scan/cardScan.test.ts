@@ -68,6 +68,8 @@ test.each([
   ],
   ['a range of dates', ['09/25-08/29'], { expiry: EXPIRY }],
   ['a date with a dash', ['EXP 08-29'], { expiry: EXPIRY }],
+  ['a date whose slash is lost', ['VALID THRU 08 29'], { expiry: EXPIRY }],
+  ['a date whose slash is a letter', ['EXP 08I29'], { expiry: EXPIRY }],
   ['a CVV2 label', ['CVV2: 318'], { securityCode: '318' }],
   ['a code that touches its label', ['CVV218'], { securityCode: '218' }],
   [

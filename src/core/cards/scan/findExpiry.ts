@@ -13,9 +13,18 @@ const START_LABEL_WITHOUT_YEAR = new RegExp(
   `(?:${START_LABEL.source})(?!${YEAR_VALUE.source})`,
   'gi',
 );
+/** Recognition drops the thin slash, or reads it as a 1. */
+const DATE_WITHOUT_SLASH = new RegExp(
+  `((?:${END_LABEL.source})\\D*)(0[1-9]|1[0-2])[ 1]?(\\d{2})$`,
+  'i',
+);
 const MAX_YEAR_DISTANCE = 20;
 /** A card can be issued this long before it becomes valid. */
 const MAX_START_LEAD_MONTH_COUNT = 6;
+
+export function restoreDateSlash(line: string): string {
+  return line.replace(DATE_WITHOUT_SLASH, '$1$2/$3');
+}
 
 export function removeDates(line: string): string {
   return line.replace(DATE, '').replace(/ +/g, ' ').trim();

@@ -2,7 +2,7 @@ import { toDateParts } from '../../dates/calendarDate';
 import { normalizeCode } from '../../text/normalizeCode';
 import type { CardExpiry } from '../cardExpiry';
 import { findCardNumber } from './findCardNumber';
-import { findExpiry, removeDates } from './findExpiry';
+import { findExpiry, removeDates, restoreDateSlash } from './findExpiry';
 import { findLabelledCode, findUnlabelledCode } from './findSecurityCode';
 
 export interface CardReading {
@@ -39,9 +39,10 @@ function correctLine(
   isNumber: (word: string, line: string) => boolean,
 ): string {
   const line = normalizeCode(recognizedLine).replace(/\s+/g, ' ');
-  return line.replace(/[\w|]+/g, word =>
+  const corrected = line.replace(/[\w|]+/g, word =>
     isNumber(word, line) ? word.replace(/\D/g, toDigit) : word,
   );
+  return restoreDateSlash(corrected);
 }
 
 /** Reads the text recognised in one camera frame. `currentDate` is YYYY-MM-DD. */

@@ -109,6 +109,17 @@ test('a return to the foreground rebuilds no snapshot', async () => {
   expect(deriveHkdf).not.toHaveBeenCalled();
 });
 
+test('a star rebuilds no snapshot', async () => {
+  const services = await renderAppWithSnapshots();
+  await openTab('Logins');
+  await pressButton(/^Mail/);
+  const deriveHkdf = jest.spyOn(services.crypto, 'deriveHkdf');
+  await pressButton('Add to favourites');
+  await screen.findByRole('button', { name: 'Remove from favourites' });
+  await waitForSnapshots();
+  expect(deriveHkdf).not.toHaveBeenCalled();
+});
+
 test('replaces a lost widget key at the next unlock', async () => {
   const services = await renderAppWithSnapshots();
   await lockApp();

@@ -1,22 +1,48 @@
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
+import type { Login } from '../models/logins';
 import {
   checkAutofillKey,
   selectAutofillLogins,
   syncAutofillSnapshot,
   syncWidgetSnapshot,
 } from '../reducers/snapshotThunks';
-import type { VaultState, VaultThunk } from '../reducers/store';
+import type { VaultThunk } from '../reducers/store';
 import { selectChosenCards } from '../reducers/widgetSelectors';
 import { useServices } from './useServices';
 import { useVaultDispatch, useVaultSelector } from './useVaultStore';
 
+const UNPUBLISHED_FIELDS = { favourite: null, updatedAt: null };
+
+function isSameLogin(left: Login, right?: Login): boolean {
+  return (
+    left === right ||
+    shallowEqual(
+      { ...left, ...UNPUBLISHED_FIELDS },
+      { ...right, ...UNPUBLISHED_FIELDS },
+    )
+  );
+}
+
+/** Ignores a changed star, which is not worth rebuilding a large snapshot. */
+function areSameLogins(left: Login[] | null, right: Login[] | null): boolean {
+  if (left === right) {
+    return true;
+  }
+  return (
+    !!left &&
+    left.length === right?.length &&
+    left.every((login, index) => isSameLogin(login, right[index]))
+  );
+}
+
+/** Dispatches `syncSnapshot` at mount, and whenever `source` changes. */
 function useSync(
-  selectSource: (state: VaultState) => unknown,
+  source: unknown,
   syncSnapshot: () => VaultThunk<Promise<void>>,
 ): void {
   const dispatch = useVaultDispatch();
-  const source = useVaultSelector(selectSource);
 
   useEffect(() => {
     // A failure never reaches a save. The next change or unlock retries.
@@ -28,8 +54,10 @@ function useSync(
 export function useSnapshotSync(): void {
   const dispatch = useVaultDispatch();
   const { appLifecycle } = useServices();
-  useSync(selectChosenCards, syncWidgetSnapshot);
-  useSync(selectAutofillLogins, syncAutofillSnapshot);
+  const chosenCards = useVaultSelector(selectChosenCards);
+  const logins = useVaultSelector(selectAutofillLogins, areSameLogins);
+  useSync(chosenCards, syncWidgetSnapshot);
+  useSync(logins, syncAutofillSnapshot);
 
   useEffect(
     () =>

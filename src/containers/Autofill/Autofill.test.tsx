@@ -35,7 +35,7 @@ async function renderAppWithAutofill() {
   return services;
 }
 
-async function enrolBiometricWhileLocked() {
+async function enrollBiometricWhileLocked() {
   const services = await renderAppWithAutofill();
   await lockApp();
   services.extensions.invalidateAutofillKey();
@@ -118,12 +118,12 @@ test('cannot be turned on without an enrolled biometric', async () => {
 });
 
 test('does not store the key again after a new enrolment', async () => {
-  const { extensions } = await enrolBiometricWhileLocked();
+  const { extensions } = await enrollBiometricWhileLocked();
   expect([...extensions.snapshots, ...extensions.keys]).toEqual([]);
 });
 
 test('says that a new enrolment turned it off, also after another unlock', async () => {
-  await enrolBiometricWhileLocked();
+  await enrollBiometricWhileLocked();
   await lockApp();
   await unlockApp();
   await openAutofillSettings();
@@ -140,7 +140,7 @@ test('notices an enrolment that was made while the vault stayed open', async () 
 });
 
 test('the owner can turn it on again after a new enrolment', async () => {
-  const services = await enrolBiometricWhileLocked();
+  const services = await enrollBiometricWhileLocked();
   await toggleAutofill();
   await openAutofillSettings();
   expect(screen.queryByText(INVALIDATED_NOTICE)).toBeNull();

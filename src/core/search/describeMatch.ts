@@ -20,7 +20,7 @@ function listSpellings(terms: SearchTerm[]): string[] {
   );
 }
 
-function listMisspeltWords(entry: SearchEntry, terms: string[]): string[] {
+function listMisspelledWords(entry: SearchEntry, terms: string[]): string[] {
   const matchers = terms
     .filter(term => !entry.foldedText.includes(term))
     .map(createTypoMatcher);
@@ -52,7 +52,7 @@ export function describeMatch(
 ): MatchDescription {
   const texts = listSpellings(terms);
   const words = isApproximate
-    ? [...texts, ...listMisspeltWords(entry, texts)]
+    ? [...texts, ...listMisspelledWords(entry, texts)]
     : texts;
   const shownText = `${entry.foldedTitle}\n${foldSearchText(subtitle)}`;
   const unshownTerms = terms.filter(term => !containsTerm(shownText, term));

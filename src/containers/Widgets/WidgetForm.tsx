@@ -58,10 +58,15 @@ export function WidgetForm({
   // On a short screen the warning would otherwise appear below the fold.
   const isDisplayFirst = useIsCompact() && card.type === 'paymentCard';
 
+  function leaveScreen() {
+    // The user may have gone back during the passcode check or the write.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   function commitAndLeave(change: VaultThunk<Promise<void>>) {
-    void runExclusively(() =>
-      dispatch(change).then(() => navigation.goBack(), showError),
-    );
+    void runExclusively(() => dispatch(change).then(leaveScreen, showError));
   }
 
   function saveChoice() {

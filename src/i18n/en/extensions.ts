@@ -53,7 +53,7 @@ export const extensions = {
   autofill: {
     title: 'AutoFill',
     toggle: 'Use AutoFill',
-    verifyBody: 'Then {{name}} can fill in your logins.',
+    verifyBody: 'Then your logins fill in with {{name}}.',
     off: {
       value: 'Off',
       title: 'Sign in without typing',

@@ -89,6 +89,12 @@ export function commitRecords(
   };
 }
 
+/** Resolves once every commit requested so far has ended. */
+export function waitForCommits(): VaultThunk<Promise<void>> {
+  return (_dispatch, _getState, { session }) =>
+    getCommitQueue(session)(async () => undefined);
+}
+
 /** Creates a record, or replaces the given fields of `recordId`. */
 export function saveRecord<T extends RecordType>(
   type: T,

@@ -99,6 +99,7 @@ export function NotesScreen() {
           )}
           {visibleNotes.length > 0 && (
             <FlashList
+              key={filter}
               data={visibleNotes}
               CellRendererComponent={ListCell}
               numColumns={2}

@@ -1,4 +1,9 @@
 import { MAIN_PASSCODE } from '../../dev/sampleVault/passcodes';
+import { createHeader } from '../../src/core/backup/backupHeader';
+import { encodeFrame } from '../../src/core/backup/frames';
+import { concatBytes } from '../../src/core/bytes';
+import { createEncryptingWriter } from '../../src/core/files/bufferedStreams';
+import { createNodeCrypto } from '../../test/fakes/createNodeCrypto';
 import {
   backUpVault,
   fillOwnPassphrase,
@@ -10,17 +15,42 @@ import {
 } from '../support/backupSteps';
 import type { Phone } from '../support/Phone';
 import type { Scene } from '../support/scene';
+import {
+  failNextDecryption,
+  pauseCipher,
+  removeStoredFiles,
+} from '../support/storageFaults';
 
-/** The sample vault transfers too quickly to capture, so its cipher pauses. */
-async function pauseEncryption(phone: Phone) {
-  const resume = await phone.page.evaluateHandle(`(() => {
-    const encrypt = crypto.subtle.encrypt;
-    const { promise, resolve } = Promise.withResolvers();
-    crypto.subtle.encrypt = (...parameters) =>
-      promise.then(() => encrypt.apply(crypto.subtle, parameters));
-    return resolve;
-  })()`);
-  return () => resume.evaluate(resolve => (resolve as () => void)());
+/** Captures the progress of the stage `title`, which `startStage` leads to. */
+async function captureStage(
+  phone: Phone,
+  title: string,
+  startStage: () => Promise<void>,
+  captureScreen: () => Promise<void>,
+) {
+  const resumeCipher = await pauseCipher(phone, title);
+  await startStage();
+  await phone.waitForText(title);
+  await captureScreen();
+  await resumeCipher();
+}
+
+/** Builds a backup that holds only a record that matches no schema. */
+async function createInvalidBackup() {
+  const crypto = createNodeCrypto({ hasRealArgon2Cost: true });
+  const { bytes, cipher } = await createHeader(crypto, PASSPHRASE);
+  const parts = [bytes];
+  const writer = createEncryptingWriter(cipher, async sealed => {
+    parts.push(sealed);
+  });
+  const createdAt = '2027-01-04T10:00:00.000Z';
+  await writer.write(encodeFrame({ createdAt, recordCount: 1, fileCount: 0 }));
+  await writer.write(encodeFrame({ type: 'unknown' }));
+  await writer.end();
+  return {
+    name: 'Резервная копия со старого телефона.clasp',
+    bytes: concatBytes(parts),
+  };
 }
 
 function changeByte(bytes: Uint8Array, offset: number) {
@@ -54,10 +84,12 @@ export const scenes: Scene[] = [
       await phone.waitForText('No backup was made');
       await capture('disk-full');
       await phone.setDeviceState({ isDiskFull: false });
-      const resumeEncryption = await pauseEncryption(phone);
-      await phone.pressButton('Try again');
-      await capture('progress');
-      await resumeEncryption();
+      await captureStage(
+        phone,
+        'Encrypting your backup',
+        () => phone.pressButton('Try again'),
+        () => capture('writing'),
+      );
       await phone.waitForText('Your backup is ready');
       await capture('ready');
       await saveBackup(phone);
@@ -117,6 +149,68 @@ export const scenes: Scene[] = [
       await openBackup(phone, file);
       await phone.waitForText(/already has everything/);
       await capture('preview-nothing-new');
+    },
+  },
+  {
+    name: 'repair',
+    async run(phone, capture) {
+      await startBackup(phone);
+      await fillOwnPassphrase(phone);
+      await failNextDecryption(phone);
+      await captureStage(
+        phone,
+        'Checking your vault',
+        () => phone.pressButton('Create backup'),
+        () => capture('checking'),
+      );
+      const file = await saveBackup(phone);
+      await phone.pressButton('Done');
+
+      await phone.pressButton('Restore a backup');
+      const resumeComparing = await pauseCipher(phone, 'Comparing with');
+      await captureStage(
+        phone,
+        'Checking the backup',
+        () => openBackup(phone, file),
+        () => capture('verifying'),
+      );
+      await phone.waitForText('Comparing with your vault');
+      await capture('comparing');
+      await resumeComparing();
+      await phone.pressButton('Done');
+
+      await removeStoredFiles(phone);
+      await startBackup(phone);
+      await fillOwnPassphrase(phone);
+      await phone.pressButton('Create backup');
+      await phone.waitForText('Your backup is ready');
+      await capture('ready-damaged-files');
+      await phone.pressButton('Back');
+      await phone.pressButton('Restore a backup');
+      await openBackup(phone, file);
+      await phone.waitForText('Repaired');
+      await capture('preview-repair');
+      await captureStage(
+        phone,
+        'Restoring your items',
+        () => phone.pressButton('Restore'),
+        () => capture('restoring'),
+      );
+      await phone.waitForText('Backup restored');
+    },
+  },
+  {
+    name: 'invalid',
+    vault: 'empty',
+    async run(phone, capture) {
+      await phone.openTab('Settings');
+      await phone.pressButton('Restore a backup');
+      await pickBackup(phone, await createInvalidBackup());
+      await phone.fillField('Passphrase', PASSPHRASE);
+      await capture('long-name');
+      await phone.pressButton('Open backup');
+      await phone.waitForText(/can’t be read and will be skipped/);
+      await capture('preview-invalid');
     },
   },
   {

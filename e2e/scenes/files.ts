@@ -2,26 +2,13 @@ import { createPdf } from '../../dev/sampleVault/createPdf';
 import { importFiles, PROTECTED_PDF } from '../support/importFiles';
 import type { Phone } from '../support/Phone';
 import type { Scene } from '../support/scene';
+import { pauseCipher, removeStoredFiles } from '../support/storageFaults';
 
 const MEGABYTE = 1024 * 1024;
 
 async function openHomeDirectory(phone: Phone) {
   await phone.openTab('Documents');
   await phone.pressButton(/^Home, /);
-}
-
-/** Removes every encrypted file from the simulated disk, but no record. */
-function removeStoredFiles({ page }: Phone) {
-  return page.evaluate(async () => {
-    const request = indexedDB.open('keyval-store');
-    await new Promise(resolve => (request.onsuccess = resolve));
-    const prefix = 'entry:/data/main/files/';
-    const transaction = request.result.transaction('keyval', 'readwrite');
-    transaction
-      .objectStore('keyval')
-      .delete(IDBKeyRange.bound(prefix, `${prefix}~`));
-    await new Promise(resolve => (transaction.oncomplete = resolve));
-  });
 }
 
 export const scenes: Scene[] = [
@@ -105,6 +92,23 @@ export const scenes: Scene[] = [
       await phone.pressButton('Add to Documents');
       await phone.pressButton('Scan a page');
       await capture('camera-denied');
+    },
+  },
+  {
+    name: 'interrupted',
+    async run(phone, capture) {
+      await phone.openTab('Documents');
+      await pauseCipher(phone, '100%');
+      await importFiles(phone, [
+        PROTECTED_PDF,
+        { ...PROTECTED_PDF, name: 'Справка о доходах за прошлый год.pdf' },
+      ]);
+      await phone.waitForText(/100%/);
+      await phone.restartApp();
+      await phone.unlock();
+      await phone.openTab('Documents');
+      await phone.waitForText(/weren’t added/);
+      await capture('interrupted');
     },
   },
   {

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { truncateSync } from 'node:fs';
 
+import { reopenVault } from '../../test/backup/backupHarness';
 import {
   buildDirectory,
   JPEG_BYTES,
@@ -14,7 +15,7 @@ import { getFileIds } from '../models/fileReferences';
 import { MAX_LINE_LENGTH } from '../models/limits';
 import { deleteItem } from './directoryThunks';
 import { importsCancelled } from './importsSlice';
-import { importFiles } from './importThunks';
+import { dismissImportFailures, importFiles } from './importThunks';
 import { createVaultAccess } from './vaultAccess';
 
 const TWO_CHUNK_PDF = Buffer.concat([PDF_BYTES, randomBytes(1024 * 1024)]);
@@ -113,6 +114,18 @@ test('refuses a file one byte over the limit', async () => {
   await expectNothingLeft();
 });
 
+test.each([
+  ['tooLarge', /100 MB/],
+  ['storageFull', /out of space/],
+  ['unreadable', /couldn’t be read/],
+])(
+  'names the cause of a copy that failed as %s',
+  async (failure, expectedMessage) => {
+    await pickAndImport({ ...LEASE, failure });
+    expect(getFailures()[0].message).toMatch(expectedMessage);
+  },
+);
+
 test('reports a full disk', async () => {
   services.faults.isDiskFull = true;
   await pickAndImport(LEASE);
@@ -146,6 +159,42 @@ test('adds a file to the root if its directory is deleted meanwhile', async () =
   await store.dispatch(deleteItem('A'));
   await running;
   expect(getFiles()).toMatchObject([{ directoryId: null }]);
+});
+
+describe('a lock during an import', () => {
+  const readFailures = vault => vault.store.getState().imports.failures;
+  let reopened;
+
+  beforeEach(async () => {
+    const vault = { services, access, store, session };
+    let reopening;
+    store.subscribe(() => {
+      if (getFiles().length === 1) {
+        reopening ??= Promise.resolve().then(() =>
+          reopenVault(vault, MAIN_PASSCODE),
+        );
+      }
+    });
+    await pickAndImport(LEASE, { ...LEASE, name: 'Deed.pdf' });
+    reopened = await reopening;
+  });
+
+  test('names the files that were not added, after the unlock', () => {
+    expect(readFailures(reopened)).toEqual([
+      { name: 'Deed.pdf', message: expect.stringMatching(/locked/) },
+    ]);
+  });
+
+  test('is still reported after another lock', async () => {
+    const vault = await reopenVault(reopened, MAIN_PASSCODE);
+    expect(readFailures(vault)).toHaveLength(1);
+  });
+
+  test('is no longer reported once it is dismissed', async () => {
+    await reopened.store.dispatch(dismissImportFailures());
+    const vault = await reopenVault(reopened, MAIN_PASSCODE);
+    expect(readFailures(vault)).toEqual([]);
+  });
 });
 
 /** Launches the app again, and returns the content of each file that it has. */

@@ -16,6 +16,7 @@ import {
 } from '../builders/buildDocuments';
 import { buildNote } from '../builders/buildNote';
 import { openVaultStore } from '../support/openVaultStore';
+import { MAIN_PASSCODE } from '../support/setUpVault';
 import {
   buildEveryRecord,
   damageFile,
@@ -23,6 +24,7 @@ import {
   openBackup,
   backUpVault,
   PASSPHRASE,
+  reopenVault,
 } from './backupHarness';
 
 const STAGES = ['checking', 'writing', 'verifying'];
@@ -188,4 +190,13 @@ test('a space after the passphrase is not needed to open the backup', async () =
   const bytes = await backUpVault(vault, `${PASSPHRASE} `);
 
   expect((await openBackup(vault, bytes, PASSPHRASE)).records).toEqual([note]);
+});
+
+test('an unlock removes a backup that was never saved', async () => {
+  const vault = await openVaultStore();
+  await vault.store.dispatch(createBackup(PASSPHRASE));
+
+  await reopenVault(vault, MAIN_PASSCODE);
+
+  expect(listUnsavedBackups(vault.services)).toEqual([]);
 });

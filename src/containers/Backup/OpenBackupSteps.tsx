@@ -8,7 +8,7 @@ import {
 import { getRestoreErrorMessage } from '../../core/backup/getBackupErrorMessage';
 import { verifyBackup } from '../../core/backup/readBackup';
 import type { UnlockedBackup, VerifiedBackup } from '../../core/backup/types';
-import { detectStorageFull } from '../../core/detectStorageFull';
+import { assertCopied } from '../../core/import/assertCopied';
 import type { PickedFile } from '../../device/pickers';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useServices';
@@ -45,11 +45,9 @@ export function OpenBackupSteps({ onLeave, children }: OpenBackupStepsProps) {
   }
 
   async function pickBackup() {
-    const [file] = await detectStorageFull(
-      services.fileSystem,
-      services.pickers.pickFiles({ allowsMultiple: false }),
-    );
+    const [file] = await services.pickers.pickFiles({ allowsMultiple: false });
     if (file) {
+      assertCopied(file);
       holdBackup({ ...file, stage: 'picked' });
       const header = await readHeader(services, file.path);
       holdBackup({ ...file, stage: 'locked', header });

@@ -66,6 +66,16 @@ test('shows what the backup holds before it writes anything', async () => {
   expect(services.faults.writeCount).toBe(0);
 });
 
+test('a backup that does not fit on the phone names the cause', async () => {
+  const services = await renderUnlockedApp();
+  await openTab('Settings');
+  services.pickers.nextFiles = [{ name: null, bytes, failure: 'storageFull' }];
+  await pressButton('Restore a backup');
+  await pressButton('Choose backup file');
+
+  expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
+});
+
 test('restored items appear in their tabs', async () => {
   await pickInSettings();
   await submitPassphrase();

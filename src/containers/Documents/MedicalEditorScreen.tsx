@@ -76,6 +76,7 @@ export function MedicalEditorScreen({
           name="policyNumber"
           label={t('medical.policyNumber')}
           isVerbatim
+          autoCapitalize="characters"
           returnKeyType="done"
         />
         <CustomFieldsEditor />

@@ -1,6 +1,7 @@
 import { t } from '../../i18n';
 import { DamagedFileError } from '../errors';
 import { getErrorMessage } from '../getErrorMessage';
+import { getImportErrorMessage } from '../import/importErrors';
 import { BackupRefusedError } from './errors';
 
 export function getRestoreErrorMessage(error: unknown): string {
@@ -9,7 +10,7 @@ export function getRestoreErrorMessage(error: unknown): string {
   }
   return error instanceof DamagedFileError
     ? t('restore.errors.damaged')
-    : getErrorMessage(error);
+    : getImportErrorMessage(error);
 }
 
 export function getBackupErrorMessage(error: unknown): string {

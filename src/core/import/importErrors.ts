@@ -2,7 +2,7 @@ import { t } from '../../i18n';
 import { getErrorMessage } from '../getErrorMessage';
 
 type RefusalReason =
-  'empty' | 'tooLarge' | 'unsupported' | 'notImage' | 'missing';
+  'empty' | 'tooLarge' | 'unsupported' | 'notImage' | 'unreadable';
 
 /** The source itself cannot be imported, so a retry would fail too. */
 export class ImportRefusedError extends Error {

@@ -1,6 +1,7 @@
 import type { FileSystem } from '../../device/fileSystem';
 import { createFileReader, createMemoryReader } from '../files/byteReaders';
 import type { ByteReader } from '../files/types';
+import { assertCopied } from './assertCopied';
 import {
   detectFileFormat,
   HEADER_LENGTH,
@@ -30,12 +31,15 @@ export async function inspectSource(
   fileSystem: FileSystem,
   source: ImportSource,
 ): Promise<{ size: number; format: FileFormat }> {
+  if ('path' in source) {
+    assertCopied(source);
+  }
   const size =
     'path' in source
       ? await fileSystem.getFileSize(source.path)
       : source.bytes.length;
   if (size === null) {
-    throw new ImportRefusedError('missing');
+    throw new ImportRefusedError('unreadable');
   }
   if (size === 0) {
     throw new ImportRefusedError('empty');

@@ -99,6 +99,6 @@ export const imports = {
     unsupported:
       'This type of file isn’t supported. Use PDF, JPEG, PNG, HEIC, WebP or GIF.',
     notImage: 'This image can’t be read. Use JPEG, PNG, HEIC, WebP or GIF.',
-    missing: 'This file couldn’t be read. Choose it again.',
+    unreadable: 'This file couldn’t be read. Choose it again.',
   },
 } as const;

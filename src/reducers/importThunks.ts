@@ -60,11 +60,12 @@ function persistImports(): VaultThunk<Promise<void>> {
 export function loadImportFailures(): VaultThunk<Promise<void>> {
   return async (dispatch, getState, { session }) => {
     const entry = await session.readEntry<ImportsEntry>(IMPORTS_ENTRY_NAME);
-    if (entry) {
-      const interrupted = entry.queuedFiles
-        .filter(({ recordId }) => !selectRecord(getState(), ['file'], recordId))
-        .map(({ name }) => ({ name, message: t('imports.interrupted') }));
-      dispatch(importsFailed([...entry.failures, ...interrupted]));
+    const { failures = [], queuedFiles = [] } = entry ?? {};
+    const interrupted = queuedFiles
+      .filter(({ recordId }) => !selectRecord(getState(), ['file'], recordId))
+      .map(({ name }) => ({ name, message: t('imports.interrupted') }));
+    dispatch(importsFailed([...failures, ...interrupted]));
+    if (queuedFiles.length > 0) {
       await dispatch(persistImports());
     }
   };

@@ -1,4 +1,4 @@
-export type BackupRefusal =
+type BackupRefusal =
   'notBackup' | 'newerVersion' | 'unreasonableParameters' | 'wrongPassphrase';
 
 /** A file can't be opened. A damaged one is a DamagedFileError instead. */

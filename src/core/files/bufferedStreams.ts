@@ -8,7 +8,7 @@ import {
 } from './chunkedStream';
 import type { ByteReader, ByteWriter } from './types';
 
-export interface StreamWriter {
+interface StreamWriter {
   write: ByteWriter;
   /** Seals the last chunk, without which the stream fails authentication. */
   end(): Promise<void>;

@@ -15,7 +15,7 @@ import type { ByteReader, EncryptedFileStore, TransferOptions } from './types';
 
 const UUID_BYTE_COUNT = 16;
 
-export interface FileStoreDependencies {
+interface FileStoreDependencies {
   crypto: CryptoProvider;
   fileSystem: FileSystem;
   directory: string;

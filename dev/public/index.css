@@ -132,5 +132,5 @@ button.primary {
 output,
 code {
   color: var(--text);
-  font-family: JetBrainsMono-Medium;
+  font-family: JetBrainsMonoNL-Medium;
 }

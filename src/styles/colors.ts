@@ -20,7 +20,7 @@ const light = {
 };
 
 export type ColorToken = keyof typeof light;
-export type ThemeColors = Record<ColorToken, string>;
+type ThemeColors = Record<ColorToken, string>;
 
 const dark: ThemeColors = {
   background: '#0D0D0D',

@@ -6,8 +6,9 @@ export const FONTS = {
   semiBold: 'Manrope-SemiBold',
   bold: 'Manrope-Bold',
   extraBold: 'Manrope-ExtraBold',
-  mono: 'JetBrainsMono-Medium',
-  monoBold: 'JetBrainsMono-Bold',
+  // NL has no ligatures, which would draw a secret's "!=" as one symbol.
+  mono: 'JetBrainsMonoNL-Medium',
+  monoBold: 'JetBrainsMonoNL-Bold',
 };
 
 function createTextStyle(
@@ -17,18 +18,6 @@ function createTextStyle(
   letterSpacing = 0,
 ): TextStyle {
   return { fontFamily, fontSize, lineHeight, letterSpacing };
-}
-
-// Ligatures would draw a secret's "!=" or "->" as one symbol.
-function createMonoStyle(
-  fontFamily: string,
-  fontSize: number,
-  lineHeight: number,
-): TextStyle {
-  return {
-    ...createTextStyle(fontFamily, fontSize, lineHeight),
-    fontVariant: ['no-contextual'],
-  };
 }
 
 export const TEXT_STYLES = {
@@ -48,10 +37,10 @@ export const TEXT_STYLES = {
     ...createTextStyle(FONTS.bold, 12, 16, 1.4),
     textTransform: 'uppercase',
   },
-  monoSmall: createMonoStyle(FONTS.mono, 13, 18),
-  mono: createMonoStyle(FONTS.mono, 16, 24),
-  monoLarge: createMonoStyle(FONTS.mono, 20, 28),
-  monoTitle: createMonoStyle(FONTS.monoBold, 28, 36),
+  monoSmall: createTextStyle(FONTS.mono, 13, 18),
+  mono: createTextStyle(FONTS.mono, 16, 24),
+  monoLarge: createTextStyle(FONTS.mono, 20, 28),
+  monoTitle: createTextStyle(FONTS.monoBold, 28, 36),
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

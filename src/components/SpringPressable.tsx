@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import Animated, {
@@ -14,6 +16,7 @@ import { SPRING } from '../styles/motion';
 
 interface SpringPressableProps extends PressableProps {
   'aria-label': string;
+  ref?: Ref<View>;
   pressedScale?: number;
   /** Positions the animated wrapper. `className` styles the pressable in it. */
   containerStyle?: StyleProp<ViewStyle>;

@@ -1,6 +1,11 @@
 import clsx from 'clsx';
-import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactNode, type Ref } from 'react';
+import {
+  Platform,
+  View,
+  type GestureResponderEvent,
+  type NativeTouchEvent,
+} from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { t } from '../../i18n';
@@ -15,6 +20,8 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 
+const DELETE_KEY = 'delete';
+
 const KEY_CLASS_NAME =
   'items-center justify-center rounded-full active:bg-border';
 
@@ -28,6 +35,8 @@ interface KeyProps {
   label: string;
   className: string;
   isDisabled: boolean;
+  ref: Ref<View>;
+  onTouchStart(event: GestureResponderEvent): void;
   onPress(): void;
   children: ReactNode;
 }
@@ -37,17 +46,26 @@ interface KeyProps {
  * time, which drops a digit when two thumbs overlap. `onPress` remains for
  * screen readers, keyboards and pointers.
  */
-function Key({ label, className, isDisabled, onPress, children }: KeyProps) {
+function Key({
+  label,
+  className,
+  isDisabled,
+  ref,
+  onTouchStart,
+  onPress,
+  children,
+}: KeyProps) {
   const wasTouchedRef = useRef(false);
   return (
     <SpringPressable
+      ref={ref}
       aria-label={label}
       disabled={isDisabled}
       pressedScale={0.92}
-      onTouchStart={() => {
+      onTouchStart={event => {
         wasTouchedRef.current = true;
         if (!isDisabled) {
-          onPress();
+          onTouchStart(event);
         }
       }}
       onPress={() => {
@@ -81,14 +99,52 @@ export function Keypad({
   const sizeClassName = isCompact ? 'h-control w-20' : 'size-20';
   const rowClassName = clsx('flex-row', isCompact ? 'gap-3' : 'gap-6');
 
+  const keyViewsRef = useRef(new Map<string, View | null>());
+
+  function pressKey(key: string) {
+    if (key === DELETE_KEY) {
+      onDelete();
+    } else {
+      onDigit(key);
+    }
+  }
+
+  function pressKeyAt({ pageX, pageY }: NativeTouchEvent) {
+    keyViewsRef.current.forEach((view, key) =>
+      view?.measure((_x, _y, width, height, left, top) => {
+        const isInColumn = pageX >= left && pageX <= left + width;
+        if (isInColumn && pageY >= top && pageY <= top + height) {
+          pressKey(key);
+        }
+      }),
+    );
+  }
+
+  function getKeyProps(key: string) {
+    return {
+      isDisabled,
+      ref(view: View | null) {
+        keyViewsRef.current.set(key, view);
+      },
+      onTouchStart(event: GestureResponderEvent) {
+        // Android sends every later finger to the view that the first one hit.
+        if (Platform.OS === 'android' && event.nativeEvent.touches.length > 1) {
+          pressKeyAt(event.nativeEvent);
+        } else {
+          pressKey(key);
+        }
+      },
+      onPress: () => pressKey(key),
+    };
+  }
+
   function renderDigitKey(digit: string) {
     return (
       <Key
         key={digit}
         label={digit}
         className={clsx('bg-surface', sizeClassName)}
-        isDisabled={isDisabled}
-        onPress={() => onDigit(digit)}
+        {...getKeyProps(digit)}
       >
         <Text
           variant="title"
@@ -127,8 +183,7 @@ export function Keypad({
         <Key
           label={t('passcode.deleteDigit')}
           className={sizeClassName}
-          isDisabled={isDisabled}
-          onPress={onDelete}
+          {...getKeyProps(DELETE_KEY)}
         >
           <Icon name="backspace-outline" size={28} />
         </Key>

@@ -67,6 +67,7 @@ export function CustomFieldEditorRow({
             <Input
               multiline
               isVerbatim
+              isSecret={field.hidden}
               aria-label={t('customFields.value')}
               placeholder={t('customFields.valuePlaceholder')}
               variant={field.hidden ? 'mono' : 'body'}

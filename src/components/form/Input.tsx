@@ -18,26 +18,34 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   variant?: TextVariant;
   color?: ColorToken;
-  /** For secrets, codes and addresses: no autocorrect or suggestions. */
+  /** For codes and addresses in any script: no autocorrect or suggestions. */
   isVerbatim?: boolean;
+  /** Verbatim, and on Android typed with the password keyboard. */
+  isSecret?: boolean;
 }
 
 /** An unframed, themed text input that system autofill leaves alone. */
 export function Input({
   variant = 'body',
   color = 'text',
-  isVerbatim = false,
+  isSecret = false,
+  isVerbatim = isSecret,
   style,
   ...props
 }: InputProps) {
   const { colors, colorScheme } = useTheme();
   const { lineHeight, ...textStyle } = TEXT_STYLES[variant];
-  // Android keyboards ignore autoCorrect, but not a password input type.
+  // Some Android keyboards ignore autoCorrect, but none a password input type.
+  // `secureTextEntry` writes the same bits of that type, so they never combine.
   const needsPasswordKeyboard =
-    isVerbatim && Platform.OS === 'android' && !props.secureTextEntry;
+    isSecret &&
+    Platform.OS === 'android' &&
+    props.secureTextEntry === undefined;
 
   return (
     <TextInput
+      // Android keeps the password bits when keyboardType changes.
+      key={needsPasswordKeyboard ? 'password' : 'text'}
       autoComplete="off"
       importantForAutofill="no"
       textContentType="none"

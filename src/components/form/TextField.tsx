@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { RevealButton } from '../FieldButtons';
 import { FieldFrame, type FieldMessages } from './FieldFrame';
@@ -8,7 +8,7 @@ import { NEXT_KEY_PROPS } from './nextKeyProps';
 
 export interface TextFieldProps extends InputProps, FieldMessages {
   label: string;
-  /** Masks a single-line value, with a button that shows it. */
+  /** Also masks a single-line value, with a button that shows it. */
   isSecret?: boolean;
   /** IconButtons at the end of the box. */
   trailing?: ReactNode;
@@ -29,18 +29,30 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const { multiline, returnKeyType } = inputProps;
+  const isMaskable = isSecret && !multiline;
+  // iOS clears a masked value on its first edit, so that edit is never masked.
+  const mustRevealToEdit =
+    isMaskable && Platform.OS === 'ios' && !!inputProps.value;
+
+  function changeReveal(shouldReveal: boolean) {
+    setIsRevealed(shouldReveal);
+    if (!shouldReveal && mustRevealToEdit && isFocused) {
+      Keyboard.dismiss();
+    }
+  }
 
   return (
     <FieldFrame {...{ label, error, warning, hint, isFocused }}>
       <Input
         aria-label={label}
-        isVerbatim={isSecret}
+        isSecret={isSecret}
         variant={isSecret ? 'mono' : 'body'}
-        secureTextEntry={isSecret && !isRevealed}
+        {...(isMaskable && { secureTextEntry: !isRevealed })}
         {...(!multiline && !returnKeyType && NEXT_KEY_PROPS)}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);
+          setIsRevealed(isRevealed || mustRevealToEdit);
           onFocus?.(event);
         }}
         onBlur={event => {
@@ -53,11 +65,11 @@ export function TextField({
         ]}
       />
       <View className="min-w-4 flex-row self-start p-0.5 pt-[3px]">
-        {isSecret && (
+        {isMaskable && (
           <RevealButton
             label={label}
             isRevealed={isRevealed}
-            onChange={setIsRevealed}
+            onChange={changeReveal}
           />
         )}
         {trailing}

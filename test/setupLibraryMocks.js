@@ -25,8 +25,14 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-// A sheet shows its children for as long as it is mounted.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
+// A sheet shows its children for as long as it is mounted. The mock renders
+// them in place, and the library in a portal above the screens.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { Portal, PortalProvider } = require('@gorhom/portal');
+  return {
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+    BottomSheetModal: Portal,
+    BottomSheetModalProvider: PortalProvider,
+  };
+});

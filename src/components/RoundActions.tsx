@@ -37,7 +37,11 @@ export function RoundActions({ actions }: { actions: RoundAction[] }) {
               color={index === 0 ? 'onAccent' : 'text'}
             />
           </View>
-          <Text variant="caption" className="text-center">
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.5}
+            className="px-1 text-center"
+          >
             {action.label}
           </Text>
         </SpringPressable>

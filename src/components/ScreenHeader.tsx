@@ -29,7 +29,12 @@ export function ScreenHeader({
       />
       <View className="flex-1 px-1">
         {!!title && (
-          <Text role="heading" variant="header" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="header"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
         )}

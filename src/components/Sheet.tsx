@@ -7,11 +7,11 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
 import { t } from '../i18n';
+import { useHiddenScreen } from './SheetHost';
 import { Text } from './Text';
 
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -44,7 +44,7 @@ function Handle() {
   );
 }
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   /** The user dismissed the sheet. The owner must now unmount it. */
   onClose(): void;
@@ -59,9 +59,6 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(true);
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state =>
-    state.isVisible ? state.height : 0,
-  );
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -72,6 +69,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     };
   }, []);
   useBackButton(onClose);
+  useHiddenScreen();
 
   return (
     <BottomSheetModal
@@ -92,9 +90,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           aria-label={title}
           onAccessibilityEscape={onClose}
           className="gap-3 px-4 pt-2"
-          style={{
-            paddingBottom: Math.max(insets.bottom, keyboardHeight, 8) + 8,
-          }}
+          style={{ paddingBottom: Math.max(insets.bottom, 8) + 8 }}
         >
           <Text role="heading" variant="heading" numberOfLines={3}>
             {title}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -32,11 +33,16 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_CLEARANCE}
+      // The library's own avoidance works only on iOS, and covers Save there.
+      avoidKeyboard={false}
+      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
+import { SheetHost } from '../components/SheetHost';
 import { ToastHost } from '../components/ToastHost';
 import { useTheme } from '../hooks/useTheme';
 
@@ -41,7 +41,7 @@ export function NavigationRoot({
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetHost>{children}</SheetHost>
       <ToastHost />
     </NavigationContainer>
   );

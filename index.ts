@@ -11,8 +11,11 @@ import {
 
 import { App } from './src/App';
 import { createNativeServices } from './src/device/native/createNativeServices';
+import { t } from './src/i18n';
 
-const services = createNativeServices();
+const services = createNativeServices({
+  notificationChannelName: t('reminders.title'),
+});
 
 registerRootComponent(() =>
   createElement(

@@ -23,10 +23,12 @@ export function App({ services }: { services: Services }) {
   const theme = settings?.deviceSettings.theme ?? 'system';
 
   useEffect(() => access.start(), [access]);
+  useEffect(() => services.display.setTheme(theme), [services, theme]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <KeyboardProvider>
+      {/* The first screen has no text input to preload a keyboard for. */}
+      <KeyboardProvider preload={false}>
         <ServicesContext value={access.services}>
           <VaultAccessContext value={access}>
             <ThemeScope colorScheme={theme === 'system' ? systemScheme : theme}>

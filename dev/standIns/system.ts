@@ -62,6 +62,8 @@ export const display: Display = {
   getBrightness: async () => getDeviceState().brightness,
   setBrightness: async brightness => setDeviceState({ brightness }),
   setKeepAwake: async isKeptAwake => setDeviceState({ isKeptAwake }),
+  // The preview's pickers take their theme from the app.
+  setTheme: () => undefined,
 };
 
 /** A desktop computer has no haptic actuator. */

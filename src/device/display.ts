@@ -4,4 +4,6 @@ export interface Display {
   /** `level` is 0 to 1, or a value that `getBrightness` returned. */
   setBrightness(level: number): Promise<void>;
   setKeepAwake(isEnabled: boolean): Promise<void>;
+  /** Themes the system's own views in this app: pickers, menus and dialogs. */
+  setTheme(theme: 'light' | 'dark' | 'system'): void;
 }

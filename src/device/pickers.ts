@@ -23,6 +23,9 @@ export interface Pickers {
   pickPhotos(options: PickOptions): Promise<PickedFile[]>;
   /** Offers files of every type. Returns none when cancelled. */
   pickFiles(options: PickOptions): Promise<PickedFile[]>;
-  /** Hands the file at `path` to the system's save dialog. */
+  /**
+   * Hands the file at `path` to the system's save dialog. `path` must end in
+   * `fileName`, because iOS proposes the name of the source file.
+   */
   saveFile(path: string, fileName: string): Promise<'saved' | 'cancelled'>;
 }

@@ -12,6 +12,7 @@ import { WelcomeScreen } from '../containers/Onboarding/WelcomeScreen';
 import type { FaultResult, VaultStatus } from '../core/vault/types';
 import { useVaultAccess } from '../hooks/useVaultAccess';
 import { NavigationRoot } from './NavigationRoot';
+import { NO_SWIPE_BACK, STACK_OPTIONS } from './screenOptions';
 
 type LockedRouteParams = {
   Welcome: undefined;
@@ -40,7 +41,7 @@ export function LockedRoutes({ vaultStatus }: { vaultStatus: VaultStatus }) {
 
   return (
     <NavigationRoot>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {state.status === 'needsSetup' && (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -76,7 +77,11 @@ export function LockedRoutes({ vaultStatus }: { vaultStatus: VaultStatus }) {
           </Stack.Screen>
         )}
         {state.status !== 'locked' && (
-          <Stack.Screen name="SetupRestore" navigationKey={state.status}>
+          <Stack.Screen
+            name="SetupRestore"
+            navigationKey={state.status}
+            options={NO_SWIPE_BACK}
+          >
             {({ navigation }) => (
               <SetupRestoreScreen
                 mustErase={state.status === 'fault'}

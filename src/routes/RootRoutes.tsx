@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { Provider } from 'react-redux';
 
 import { WidgetLinkHandler } from '../containers/Widgets/WidgetLinkHandler';
@@ -14,9 +14,25 @@ import { useVaultAccess } from '../hooks/useVaultAccess';
 import { VaultSessionContext } from '../hooks/useVaultSession';
 import type { AccessState } from '../reducers/vaultAccess';
 import { LockedRoutes } from './LockedRoutes';
-import { VaultRoutes } from './VaultRoutes';
+
+type VaultRoutesModule = typeof import('./VaultRoutes');
+
+/**
+ * Evaluates the vault's screens once the keypad shows, while the owner types.
+ * `lazy` is not used because Suspense would delay the first screen by 300 ms.
+ */
+function useVaultRoutesModule(shouldLoad: boolean) {
+  const [routesModule, setRoutesModule] = useState<VaultRoutesModule>();
+  useEffect(() => {
+    if (shouldLoad) {
+      void import('./VaultRoutes').then(setRoutesModule);
+    }
+  }, [shouldLoad]);
+  return routesModule;
+}
 
 function AccessRoutes({ state }: { state: AccessState }) {
+  const routesModule = useVaultRoutesModule(state.status !== 'loading');
   switch (state.status) {
     case 'loading':
       return null;
@@ -24,7 +40,9 @@ function AccessRoutes({ state }: { state: AccessState }) {
       return (
         <Provider store={state.store}>
           <VaultSessionContext value={state.session}>
-            <VaultRoutes startRoutes={state.startRoutes} />
+            {routesModule && (
+              <routesModule.VaultRoutes startRoutes={state.startRoutes} />
+            )}
           </VaultSessionContext>
         </Provider>
       );

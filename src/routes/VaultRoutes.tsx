@@ -13,6 +13,7 @@ import { HomeTabs } from './HomeTabs';
 import { loginRoutes } from './loginRoutes';
 import { NavigationRoot } from './NavigationRoot';
 import { noteRoutes } from './noteRoutes';
+import { STACK_OPTIONS } from './screenOptions';
 import { searchRoutes } from './searchRoutes';
 import { settingsRoutes } from './settingsRoutes';
 import { VaultStack } from './vaultStack';
@@ -40,7 +41,7 @@ export function VaultRoutes({ startRoutes }: { startRoutes: StartRoute[] }) {
 
   return (
     <NavigationRoot initialState={initialState}>
-      <VaultStack.Navigator screenOptions={{ headerShown: false }}>
+      <VaultStack.Navigator screenOptions={STACK_OPTIONS}>
         <VaultStack.Screen name="Home" component={HomeTabs} />
         {walletRoutes}
         {loginRoutes}

@@ -14,7 +14,7 @@ import type { SettingsRouteParams } from './settingsRoutes';
 import type { WalletRouteParams } from './walletRoutes';
 
 /** Route parameters hold ids and options only, never a key or a secret. */
-export type VaultRouteParams = {
+type VaultRouteParams = {
   Home: undefined;
 } & WalletRouteParams &
   LoginRouteParams &

@@ -3,6 +3,7 @@ import type { Display } from '../../src/device/display';
 export class FakeDisplay implements Display {
   brightness = 0.4;
   isKeptAwake = false;
+  theme = 'system';
   isFailing = false;
 
   async getBrightness() {
@@ -18,6 +19,10 @@ export class FakeDisplay implements Display {
   async setKeepAwake(isEnabled: boolean) {
     this.assertAvailable();
     this.isKeptAwake = isEnabled;
+  }
+
+  setTheme(theme: string) {
+    this.theme = theme;
   }
 
   private assertAvailable() {

@@ -4,7 +4,7 @@ import type { FileSystem } from '../fileSystem';
  * Bytes cross to native code in slices, because the garbage collector frees
  * small base64 strings much sooner than large ones.
  */
-const SLICE_LENGTH = 384 * 1024;
+const SLICE_LENGTH = 192 * 1024;
 
 /** The part of @dr.pogodin/react-native-fs that the app uses. */
 export interface Base64FileLibrary {
@@ -29,7 +29,7 @@ export interface Base64Codec {
   toByteArray(text: string): Uint8Array;
 }
 
-export interface FileSystemDependencies {
+interface FileSystemDependencies {
   library: Base64FileLibrary;
   base64: Base64Codec;
   dataDirectory: string;

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from '../fileSystem';
 import type { PickedFile, PickFailure } from '../pickers';
 
-export interface SelectedFile {
+interface SelectedFile {
   name: string | null;
   /** As the provider reported it, which can be null or wrong. */
   size: number | null;

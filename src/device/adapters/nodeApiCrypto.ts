@@ -15,7 +15,7 @@ interface GcmOperation {
 }
 
 /** The part of Node's crypto API that react-native-quick-crypto shares. */
-export interface NodeApiCrypto {
+interface NodeApiCrypto {
   randomBytes(byteCount: number): Uint8Array;
   createCipheriv(
     name: typeof CIPHER_NAME,

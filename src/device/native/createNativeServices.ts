@@ -16,12 +16,16 @@ import { fileSystem } from './fileSystem';
 import { haptics } from './haptics';
 import { iosKeyStore } from './iosKeyStore';
 import { links } from './links';
-import { notifications } from './notifications';
+import { createNotifications } from './notifications';
 import { pickers } from './pickers';
 import { thumbnailer } from './thumbnailer';
 import { views } from './views/deviceViews';
 
-export function createNativeServices(): Services {
+export function createNativeServices({
+  notificationChannelName,
+}: {
+  notificationChannelName: string;
+}): Services {
   return {
     appLifecycle,
     cameraPermission,
@@ -35,7 +39,7 @@ export function createNativeServices(): Services {
     haptics,
     keyStore: Platform.OS === 'ios' ? iosKeyStore : createAndroidKeyStore(),
     links,
-    notifications,
+    notifications: createNotifications(notificationChannelName),
     pickers,
     settingsStorage: AsyncStorage,
     thumbnailer,

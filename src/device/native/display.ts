@@ -3,6 +3,7 @@ import {
   setBrightnessLevel,
 } from '@adrianso/react-native-device-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Appearance } from 'react-native';
 
 import type { Display } from '../display';
 
@@ -17,4 +18,6 @@ export const display: Display = {
     isEnabled
       ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
       : deactivateKeepAwake(KEEP_AWAKE_TAG),
+  setTheme: theme =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };

@@ -6,12 +6,10 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 
 import { copySelection } from '../adapters/copySelection';
 import type { PickedFile, Pickers, PickOptions } from '../pickers';
 import { getErrorCode } from './errorCode';
-import { toPathComponent } from './filePaths';
 import { fileSystem } from './fileSystem';
 import { movePickerCopies } from './iosPickerCopies';
 
@@ -54,7 +52,7 @@ export async function pickDocuments(
   return copySelection(fileSystem, selection, maxByteCount);
 }
 
-const showSaveDialog: Pickers['saveFile'] = async (path, fileName) => {
+export const saveFile: Pickers['saveFile'] = async (path, fileName) => {
   const results = await catchCancellation(
     saveDocuments({
       sourceUris: [await fileSystem.getFileUri(path)],
@@ -68,20 +66,4 @@ const showSaveDialog: Pickers['saveFile'] = async (path, fileName) => {
     throw new Error(`saveDocuments failed: ${results[0].error}`);
   }
   return results ? 'saved' : 'cancelled';
-};
-
-export const saveFile: Pickers['saveFile'] = async (path, fileName) => {
-  if (Platform.OS !== 'ios') {
-    return showSaveDialog(path, fileName);
-  }
-  // iOS ignores `fileName` and proposes the name of the source file.
-  const directory = `${fileSystem.temporaryDirectory}/${createUuid()}`;
-  const namedPath = `${directory}/${toPathComponent(fileName)}`;
-  try {
-    await fileSystem.createDirectory(directory);
-    await copyFile(path, namedPath);
-    return await showSaveDialog(namedPath, fileName);
-  } finally {
-    await fileSystem.remove(directory);
-  }
 };

@@ -6,8 +6,3 @@ export function toFilePath(fileUri: string): string {
   }
   return decodeURIComponent(encodedPath);
 }
-
-/** Returns a single, visible path component that resembles `fileName`. */
-export function toPathComponent(fileName: string): string {
-  return fileName.replace(/^\.|[/:\0]/g, '_') || '_';
-}

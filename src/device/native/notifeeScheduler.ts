@@ -11,7 +11,7 @@ import type { ScheduledNotification } from '../notifications';
 import type { PermissionStatus } from '../permission';
 import type { PressRelay } from './pressRelay';
 
-const CHANNEL = { id: 'reminders', name: 'Expiry reminders', sound: 'default' };
+const CHANNEL_ID = 'reminders';
 
 const STATUSES: Record<AuthorizationStatus, PermissionStatus> = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
@@ -43,20 +43,22 @@ export async function listPending(): Promise<ScheduledNotification[]> {
   });
 }
 
-export async function scheduleNotification({
-  id,
-  title,
-  body,
-  fireAtMs,
-}: ScheduledNotification): Promise<void> {
-  await notifee.createChannel(CHANNEL);
+export async function scheduleNotification(
+  { id, title, body, fireAtMs }: ScheduledNotification,
+  channelName: string,
+): Promise<void> {
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: channelName,
+    sound: 'default',
+  });
   await notifee.createTriggerNotification(
     {
       id,
       title,
       body,
       android: {
-        channelId: CHANNEL.id,
+        channelId: CHANNEL_ID,
         smallIcon: 'ic_notification',
         // Without this action, a press does not open the app.
         pressAction: { id: 'default' },

@@ -18,19 +18,22 @@ function loadScheduler() {
   return schedulerPromise;
 }
 
-export const notifications: Notifications = {
-  permission: {
-    getStatus: async () => (await loadScheduler()).getPermissionStatus(),
-    request: async () => (await loadScheduler()).requestPermission(),
-  },
-  maxPendingCount: Platform.OS === 'ios' ? 64 : 50,
-  listPending: async () => (await loadScheduler()).listPending(),
-  schedule: async notification =>
-    (await loadScheduler()).scheduleNotification(notification),
-  cancel: async ids => (await loadScheduler()).cancelNotifications(ids),
+/** Android's settings list the reminders under `channelName`. */
+export function createNotifications(channelName: string): Notifications {
+  return {
+    permission: {
+      getStatus: async () => (await loadScheduler()).getPermissionStatus(),
+      request: async () => (await loadScheduler()).requestPermission(),
+    },
+    maxPendingCount: Platform.OS === 'ios' ? 64 : 50,
+    listPending: async () => (await loadScheduler()).listPending(),
+    schedule: async notification =>
+      (await loadScheduler()).scheduleNotification(notification, channelName),
+    cancel: async ids => (await loadScheduler()).cancelNotifications(ids),
 
-  subscribeToPresses(listener) {
-    void loadScheduler();
-    return pressRelay.subscribe(listener);
-  },
-};
+    subscribeToPresses(listener) {
+      void loadScheduler();
+      return pressRelay.subscribe(listener);
+    },
+  };
+}

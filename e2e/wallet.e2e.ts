@@ -50,6 +50,46 @@ testOnPhone(
   },
 );
 
+/** Returns a card's vertical position in each frame after a filter is chosen. */
+async function recordRestacking(phone: Phone): Promise<number[]> {
+  await phone.getByRole('button', /^Travel/).waitFor();
+  await phone.press('radio', 'Bank');
+  const chip = phone.getByRole('radio', 'Payment');
+  return chip.evaluate(async element => {
+    const positions: number[] = [];
+    (element as HTMLElement).click();
+    while (positions.length < 45) {
+      await new Promise(requestAnimationFrame);
+      const card = element.ownerDocument.querySelector(
+        '[aria-label^="Travel"]',
+      );
+      if (card?.checkVisibility({ opacityProperty: true })) {
+        positions.push(card.getBoundingClientRect().top);
+      }
+    }
+    return positions;
+  });
+}
+
+testOnPhone(
+  'the deck springs into position under a filter',
+  {},
+  async phone => {
+    await phone.page.emulateMedia({ reducedMotion: 'no-preference' });
+    await phone.restartApp();
+    await phone.unlock();
+    const positions = await recordRestacking(phone);
+    assert.ok(new Set(positions).size > 1);
+  },
+);
+
+testOnPhone('the deck does not move under reduced motion', {}, async phone => {
+  await phone.page.emulateMedia({ reducedMotion: 'reduce' });
+  await phone.restartApp();
+  await phone.unlock();
+  assert.equal(new Set(await recordRestacking(phone)).size, 1);
+});
+
 testOnPhone(
   'the caret stays where a card number is corrected',
   { vault: 'empty' },

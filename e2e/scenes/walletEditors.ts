@@ -70,6 +70,18 @@ export const scenes: Scene[] = [
       await phone.pressButton('Close');
       await phone.pressButton('Back');
       await capture('deck-long');
+      await openNewCard(phone, 'Loyalty or other card');
+      await phone.fillField('Name', 'Lakeside');
+      await phone.pickFiles([await createPhoto(phone)], () =>
+        phone.pressButton(/^Card art/),
+      );
+      await phone.waitForText('Photo');
+      await phone.fillField('Card number', '1234 5678 9012');
+      await phone.getByText('Lakeside').scrollIntoViewIfNeeded();
+      await capture('loyalty-grouping');
+      await phone.pressButton('Save');
+      await phone.pressButton('Back');
+      await capture('deck-art');
     },
   },
   {

@@ -15,7 +15,7 @@ import { BARCODE_SPECS } from './barcodeSpecs';
  */
 export type BarcodeModules = string[];
 
-export type BarcodeResult =
+type BarcodeResult =
   { isValid: true; content: string; modules: BarcodeModules } | BarcodeFailure;
 
 /** The capacity of the largest format, a QR code of digits. */

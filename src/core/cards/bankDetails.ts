@@ -8,7 +8,7 @@ import {
 import { t } from '../../i18n';
 import { normalizeCode, removeSeparators } from '../text/normalizeCode';
 
-export interface BankDetail {
+interface BankDetail {
   /** Upper case, without separators or a pasted label. */
   normalized: string;
   /** For users. Null when the value is valid. */

@@ -66,7 +66,7 @@ export function fitsSecurityCodeLength(
   return !network || network.securityCodeLength === code.length;
 }
 
-export function extractDigits(text: string): string {
+function extractDigits(text: string): string {
   return normalizeCode(text).replace(/\D/g, '');
 }
 

@@ -3,7 +3,7 @@ import type { WalletCard } from '../../models/wallet';
 import { removeSeparators } from '../text/normalizeCode';
 import { detectNetwork } from './cardNumber';
 
-export interface CardSummary {
+interface CardSummary {
   /** Never empty. */
   title: string;
   /** Tells the card apart without giving a secret away, as in "Visa •••• 4242". */

@@ -32,7 +32,7 @@ export type TotpFailureReason =
   | 'notOtpauth'
   | 'tooLong';
 
-export type TotpParseResult =
+type TotpParseResult =
   | {
       valid: true;
       totp: Totp;

@@ -1,4 +1,4 @@
-export interface OtpauthParts {
+interface OtpauthParts {
   /** In lower case, such as `totp` or `hotp`. */
   type: string;
   issuer: string;

@@ -76,7 +76,7 @@ export const logins = {
       scan: 'Scan a QR code',
       remove: 'Remove code',
       copyFor: 'Copy code for {{title}}, {{code}}',
-      next: 'Next code: {{code}}',
+      next: 'Changes to {{code}}',
       secondsLeft_one: '1 second left',
       secondsLeft_other: '{{count}} seconds left',
       minutes: '{{count}}m',

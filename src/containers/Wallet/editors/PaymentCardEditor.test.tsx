@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPaymentCard } from '../../../../test/builders/buildWalletRecords';
 import {
@@ -172,6 +172,23 @@ describe('card art', () => {
     await pickPhoto(services);
     await screen.findByText('Adding…');
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('leaves no file when the editor closes first', async () => {
+    const services = await openNewCard('Payment card');
+    let finishRendering;
+    jest
+      .spyOn(services.thumbnailer, 'renderImage')
+      .mockReturnValue(new Promise(resolve => (finishRendering = resolve)));
+    await pickPhoto(services);
+    await screen.findByText('Adding…');
+    await pressButton('Close');
+    const remove = jest.spyOn(services.fileSystem, 'remove');
+    await act(async () => finishRendering(PHOTO.bytes));
+    // The picked copy, then the encrypted file.
+    await waitFor(() => expect(remove).toHaveBeenCalledTimes(2));
+    await remove.mock.results[1].value;
+    expect((await readStoredVault(services)).fileIds).toEqual([]);
   });
 
   test('leaves the picked files of a running import', async () => {

@@ -1,7 +1,6 @@
-import { useEffect, useRef } from 'react';
-
 import { MAX_FILE_SIZE, removeSource } from '../../../core/import/importSource';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useIsMountedRef } from '../../../hooks/useIsMountedRef';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { useVaultSession } from '../../../hooks/useVaultSession';
@@ -19,14 +18,7 @@ export function useCardArt(onAdded: (fileId: string) => void) {
   const dispatch = useVaultDispatch();
   const { showToast, showError } = useToast();
   const { isBusy, runExclusively } = useExclusiveAction();
-  const isMountedRef = useRef(true);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   async function importPhoto() {
     const [photo] = await pickers.pickPhotos({

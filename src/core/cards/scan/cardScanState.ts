@@ -4,7 +4,7 @@ import { toMonthIndex, type CardExpiry } from '../cardExpiry';
 import { fitsSecurityCodeLength } from '../cardNumber';
 import type { CardReading } from './parseCardLines';
 
-export interface CardScanState {
+interface CardScanState {
   /** The latest value read for each field. */
   candidates: CardReading;
   /** The values on which two frames agreed. */

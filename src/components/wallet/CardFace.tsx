@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -65,7 +66,10 @@ export function CardFace({
         style={{ padding: layout.padding, paddingTop: 0 }}
       >
         <View
-          className="flex-row items-center justify-between gap-5"
+          className={clsx(
+            'flex-row items-center justify-between',
+            card.artFileId ? 'gap-5' : 'gap-2',
+          )}
           style={{ height: STRIP_HEIGHT }}
         >
           <CardScrim className="min-h-8 shrink justify-center">
@@ -89,7 +93,7 @@ export function CardFace({
                   {detail}
                 </CardText>
               )}
-              {hasStripButton && <View className="w-6" />}
+              {hasStripButton && <View className="w-7" />}
             </CardScrim>
           )}
         </View>

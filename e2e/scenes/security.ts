@@ -1,7 +1,18 @@
 import { DECOY_PASSCODE, MAIN_PASSCODE } from '../../dev/sampleVault/passcodes';
+import type { Phone } from '../support/Phone';
 import type { Scene } from '../support/scene';
 
 const WRONG_PASSCODE = '000000';
+
+/** Simulates a bug: every list throws while it sorts its records. */
+async function causeRenderErrors({ page }: Phone) {
+  await page.evaluate(`
+    // React logs a caught error, which would fail the scene.
+    console.error = () => {};
+    Array.prototype.sort = () => { throw new Error('simulated render error'); };
+    undefined;
+  `);
+}
 
 export const scenes: Scene[] = [
   {
@@ -73,6 +84,33 @@ export const scenes: Scene[] = [
       await phone.restartApp({ storageAction: 'raiseFormatVersion' });
       await phone.waitForText('Clasp needs an update');
       await capture('newer-format');
+    },
+  },
+  {
+    name: 'damage',
+    isLocked: true,
+    async run(phone, capture) {
+      await phone.restartApp({ storageAction: 'damageRecord' });
+      await phone.unlock();
+      await phone.waitForText(/1 item is damaged/);
+      await capture('damaged-records');
+      await phone.pressButton(/1 item is damaged/);
+      await capture('damaged-records-sheet');
+      await phone.restartApp({ storageAction: 'damageVault' });
+      await phone.unlock();
+      await capture('vault-damaged');
+      await phone.restartApp({ storageAction: 'damageHeader' });
+      await phone.waitForText('Start over');
+      await capture('storage-unreadable');
+    },
+  },
+  {
+    name: 'recovery',
+    async run(phone, capture) {
+      await causeRenderErrors(phone);
+      await phone.openTab('Notes');
+      await phone.waitForText('Something went wrong');
+      await capture('recovery');
     },
   },
   {

@@ -6,6 +6,7 @@ import { loadImportFailures } from './importThunks';
 import { recordsLoaded } from './recordsSlice';
 import { deleteUnreferencedFiles } from './recordThunks';
 import { loadSettings } from './settingsSlice';
+import { syncSnapshotsAfterCommits } from './snapshotThunks';
 import { vaultClosed, type VaultThunk } from './store';
 
 export function loadVault(): VaultThunk<Promise<void>> {
@@ -33,6 +34,7 @@ export function closeVault(): VaultThunk<Promise<void>> {
       // Requested before close(), so the session still finishes this write.
       void dispatch(persistDrafts());
     }
+    void Promise.allSettled([dispatch(syncSnapshotsAfterCommits())]);
     try {
       await session.close();
     } finally {

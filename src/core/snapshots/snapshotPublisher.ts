@@ -10,7 +10,7 @@ import type { Services } from '../../device/services';
 import type { VaultId } from '../../models/vaultId';
 import { createTaskQueue } from '../createTaskQueue';
 import { zeroKeyAfter } from '../vault/keys';
-import type { EntryStore } from '../vault/types';
+import type { TaskStorage } from '../vault/types';
 import { encodeSnapshot, hashSnapshot, sealSnapshot } from './envelope';
 
 /** What the main vault keeps about one snapshot. Both values are base64. */
@@ -46,16 +46,16 @@ const DECOY_PUBLISHER: SnapshotPublisher = {
 export function createSnapshotPublisher(
   { crypto, extensions }: Pick<Services, 'crypto' | 'extensions'>,
   vaultId: VaultId,
-  entries: EntryStore,
+  storage: TaskStorage,
   kind: SnapshotKind,
 ): SnapshotPublisher {
   if (vaultId !== 'main') {
     return DECOY_PUBLISHER;
   }
   const entryName = `${kind}Snapshot`;
-  const readState = () => entries.readEntry<SnapshotState>(entryName);
+  const readState = () => storage.readEntry<SnapshotState>(entryName);
   const writeState = (state: SnapshotState | null) =>
-    entries.writeEntry(entryName, state);
+    storage.writeEntry(entryName, state);
 
   async function storeKey(key: Uint8Array) {
     // If a step fails, no copy remains that differs from the system's key.

@@ -5,7 +5,7 @@ import { throwIfAborted } from '../errors';
 import { createEncryptedFileStore } from '../files/createEncryptedFileStore';
 import { createRecordStore } from './createRecordStore';
 import { getAssociatedData } from './format';
-import type { EntryStore, VaultSession } from './types';
+import type { TaskStorage, VaultSession } from './types';
 import { getFilesDirectory, openVaultDatabase } from './vaultStorage';
 
 /** The session owns `dataKey` from here on, and zeroes it when it closes. */
@@ -48,7 +48,8 @@ export async function openVaultSession(
     signal,
   );
 
-  const entries: EntryStore = {
+  const taskStorage: TaskStorage = {
+    commit: change => enqueue(() => store.commit(change)),
     readEntry: name => enqueue(() => store.readEntry(name)),
     writeEntry: (name, value) => enqueue(() => store.writeEntry(name, value)),
   };
@@ -73,7 +74,7 @@ export async function openVaultSession(
       return value;
     },
     writeEntry: (name, value) => runQuery(() => store.writeEntry(name, value)),
-    runBeforeClose: task => runOperation(() => task(entries)),
+    runBeforeClose: task => runOperation(() => task(taskStorage)),
     close() {
       closing ??= releaseResources();
       lockController.abort();

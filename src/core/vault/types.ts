@@ -12,7 +12,11 @@ export interface RecordChange<T extends StoredRecord = StoredRecord> {
   deleteRecordIds?: string[];
 }
 
-export type EntryStore = Pick<VaultSession, 'readEntry' | 'writeEntry'>;
+/** The storage that stays usable for a task that `close` waits for. */
+export type TaskStorage = Pick<
+  VaultSession,
+  'commit' | 'readEntry' | 'writeEntry'
+>;
 
 /** An unlocked vault. After `close`, every method rejects. */
 export interface VaultSession {
@@ -33,8 +37,8 @@ export interface VaultSession {
   readEntry<T>(name: string): Promise<T | null>;
   /** A null `value` deletes the entry. */
   writeEntry(name: string, value: unknown): Promise<void>;
-  /** Runs `task`, which `close` waits for. `entries` works until it ends. */
-  runBeforeClose<T>(task: (entries: EntryStore) => Promise<T>): Promise<T>;
+  /** Runs `task`, which `close` waits for. `storage` works until it ends. */
+  runBeforeClose<T>(task: (storage: TaskStorage) => Promise<T>): Promise<T>;
   /** Finishes the writes already requested, then zeroes the data key. */
   close(): Promise<void>;
 }

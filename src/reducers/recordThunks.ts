@@ -1,12 +1,11 @@
 import { createTaskQueue, type TaskQueue } from '../core/createTaskQueue';
-import { throwIfAborted } from '../core/errors';
 import {
   createId,
   createRecordBase,
   markUpdated,
 } from '../core/records/createRecord';
 import { RecordLimitError } from '../core/records/errors';
-import type { VaultSession } from '../core/vault/types';
+import type { TaskStorage, VaultSession } from '../core/vault/types';
 import { getFileIds } from '../models/fileReferences';
 import { MAX_RECORD_COUNT } from '../models/limits';
 import type { CommonFields } from '../models/recordBase';
@@ -62,8 +61,7 @@ export function commitRecords(
   change: Change | ((state: VaultState) => Change),
 ): VaultThunk<Promise<void>> {
   return async (dispatch, getState, { session }) => {
-    const releasedFileIds = await getCommitQueue(session)(async () => {
-      throwIfAborted(session.signal);
+    async function applyChange(storage: TaskStorage) {
       const state = getState();
       const {
         putRecords = [],
@@ -75,16 +73,19 @@ export function commitRecords(
         putRecords.forEach(validateRecord);
       }
 
-      await session.commit({ putRecords, deleteRecordIds });
-      if (!session.signal.aborted) {
-        dispatch(recordsCommitted({ putRecords, deleteRecordIds }));
-      }
+      await storage.commit({ putRecords, deleteRecordIds });
+      dispatch(recordsCommitted({ putRecords, deleteRecordIds }));
 
       const keptFileIds = new Set(putRecords.flatMap(getFileIds));
       return [...putRecords.map(({ id }) => id), ...deleteRecordIds]
         .flatMap(id => getFileIds(selectRecord(state, RECORD_TYPES, id) ?? {}))
         .filter(fileId => !keptFileIds.has(fileId));
-    });
+    }
+
+    // A lock waits for every commit that was requested before it.
+    const releasedFileIds = await session.runBeforeClose(storage =>
+      getCommitQueue(session)(() => applyChange(storage)),
+    );
     await dispatch(deleteUnreferencedFiles(releasedFileIds));
   };
 }

@@ -78,3 +78,12 @@ textarea {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Without it FlashList
+ * measures each row as 0 points high, and renders every row of the list.
+ */
+#app div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -10,9 +10,8 @@ import { getEntry, readFile, writeFile } from './disk';
 
 const sqlJs = initSqlJs({ locateFile: name => `/sql.js/${name}` });
 
-function areBytesEqual(left: Uint8Array, right: Uint8Array): boolean {
-  return indexedDB.cmp(left, right) === 0;
-}
+/** Open files, so that a query does not read its whole file again. */
+const connections = new Map<string, SqlJsDatabase>();
 
 function runStatement(
   connection: SqlJsDatabase,
@@ -27,43 +26,64 @@ function runStatement(
   return rows;
 }
 
+async function getConnection(path: string): Promise<SqlJsDatabase> {
+  const connection =
+    connections.get(path) ?? new (await sqlJs).Database(await readFile(path));
+  connections.set(path, connection);
+  return connection;
+}
+
+function closeConnection(path: string): void {
+  connections.get(path)?.close();
+  connections.delete(path);
+}
+
 /**
- * Runs `operation` on a copy of the file in memory, then replaces the file if
- * the copy changed. A failed operation or write therefore changes nothing.
+ * Runs `operation` on the copy in memory, then replaces the file if the copy
+ * changed. A failed operation or write discards the copy, and changes nothing.
  */
-async function runOnFile<T>(
+async function writeToFile<T>(
   path: string,
   operation: (connection: SqlJsDatabase) => T,
 ): Promise<T> {
   const storedBytes = await readFile(path);
-  const connection = new (await sqlJs).Database(storedBytes.slice());
+  const connection = await getConnection(path);
   try {
-    // A connection's pragmas do not outlive the operation that sets them.
+    // An export resets the connection's pragmas.
     connection.run('PRAGMA secure_delete = ON');
     const result = operation(connection);
     const bytes = connection.export();
-    if (!areBytesEqual(bytes, storedBytes)) {
+    if (indexedDB.cmp(bytes, storedBytes) !== 0) {
       await writeFile(path, bytes);
     }
     return result;
-  } finally {
-    connection.close();
+  } catch (error) {
+    closeConnection(path);
+    throw error;
   }
 }
 
 function openDatabaseFile(path: string): Database {
   return {
-    execute: (sql, parameters) =>
-      runOnFile(path, connection =>
-        runStatement(connection, { sql, parameters }),
-      ),
+    async execute(sql, parameters) {
+      const run = (connection: SqlJsDatabase) =>
+        runStatement(connection, { sql, parameters });
+      if (!/^\s*SELECT/.test(sql)) {
+        return writeToFile(path, run);
+      }
+      // As on a phone, a query lets the UI run. It fails once the file is gone.
+      if (!(await getEntry(path))) {
+        throw new Error(`No database exists at path ${path}`);
+      }
+      return run(await getConnection(path));
+    },
     executeTransaction: statements =>
-      runOnFile(path, connection => {
+      writeToFile(path, connection => {
         connection.run('BEGIN');
         statements.forEach(statement => runStatement(connection, statement));
         connection.run('COMMIT');
       }),
-    close: async () => undefined,
+    close: async () => closeConnection(path),
   };
 }
 
@@ -76,6 +96,7 @@ export const databases: DatabaseProvider = {
       }
       await writeFile(path, new Uint8Array());
     }
+    closeConnection(path);
     return openDatabaseFile(path);
   },
 };

@@ -19,9 +19,8 @@ runWithPreview(async previewUrl => {
     process.execPath,
     [
       '--import=tsx',
-      '--test',
-      '--test-concurrency=1',
       '--test-reporter=spec',
+      path.join(__dirname, 'support/loadTests.ts'),
       ...testPaths,
     ],
     { stdio: 'inherit', env: { ...process.env, PREVIEW_URL: previewUrl } },

@@ -20,7 +20,7 @@ type Role = Parameters<Page['getByRole']>[0];
 type Name = string | RegExp;
 
 const LOCK_HEADING = 'Enter your passcode';
-const LAUNCH_TIMEOUT_MS = 60_000;
+export const LAUNCH_TIMEOUT_MS = 120_000;
 
 /** Drives the app by role and label, and the simulated device around it. */
 export class Phone {

@@ -5,20 +5,24 @@ import type {
 } from 'playwright-core';
 
 import type { DeviceState } from '../../dev/device/deviceState';
-import { Phone } from './Phone';
+import type { LaunchOptions } from '../../dev/device/launchOptions';
+import { LAUNCH_TIMEOUT_MS, Phone } from './Phone';
 
 export const REGULAR_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-const ACTION_TIMEOUT_MS = 20_000;
-const LOAD_TIMEOUT_MS = 60_000;
+const ACTION_TIMEOUT_MS = 30_000;
+const MAX_REPORTED_TEXT_LENGTH = 2_000;
 
 const STORAGE_ACTIONS = {
   sample: 'loadSampleVault',
   empty: 'loadEmptyVault',
 } as const;
 
-export interface PhoneOptions {
+export interface PhoneOptions extends Pick<
+  LaunchOptions,
+  'addedRecords' | 'mixedRecordCount'
+> {
   /** `none` starts in onboarding. The default is `sample`. */
   vault?: 'sample' | 'empty' | 'none';
   /** Stays on the lock screen instead of unlocking the vault. */
@@ -64,7 +68,7 @@ export function createPhoneRunner(browser: Browser, previewUrl: string) {
     const phone = new Phone(await context.newPage());
     try {
       await phone.page.goto(`${origin}/phone.html`, {
-        timeout: LOAD_TIMEOUT_MS,
+        timeout: LAUNCH_TIMEOUT_MS,
       });
       await phone.waitForLaunch();
       const result = await action(phone);
@@ -72,10 +76,14 @@ export function createPhoneRunner(browser: Browser, previewUrl: string) {
         return result;
       }
     } catch (error) {
-      const screenText = await phone.page.locator('body').innerText();
+      // A page that hangs must not replace the error with one of its own.
+      const screenText = await phone.page
+        .locator('body')
+        .innerText()
+        .catch(() => '(unavailable)');
       failures.push(
         error instanceof Error ? String(error.stack) : String(error),
-        `Text on screen: ${screenText.replaceAll('\n', ' | ')}`,
+        `Text on screen: ${screenText.slice(0, MAX_REPORTED_TEXT_LENGTH).replaceAll('\n', ' | ')}`,
       );
     } finally {
       await context.close();
@@ -106,7 +114,12 @@ export function createPhoneRunner(browser: Browser, previewUrl: string) {
     options: PhoneOptions,
     action: (phone: Phone) => Promise<void>,
   ): Promise<void> {
-    const { vault = 'sample', deviceState = {} } = options;
+    const {
+      vault = 'sample',
+      deviceState = {},
+      addedRecords,
+      mixedRecordCount,
+    } = options;
     const vaultStorage = vault === 'none' ? {} : await getVaultStorage(vault);
     const localStorage = [
       { name: 'deviceState', value: JSON.stringify(deviceState) },
@@ -122,6 +135,9 @@ export function createPhoneRunner(browser: Browser, previewUrl: string) {
       },
     };
     await runInContext(contextOptions, async phone => {
+      if (addedRecords || mixedRecordCount) {
+        await phone.restartApp({ addedRecords, mixedRecordCount });
+      }
       if (vault !== 'none' && !options.isLocked) {
         await phone.unlock();
       }

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 
 import { Group } from '../../components/Group';
@@ -5,6 +6,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import type { MergePlan } from '../../core/backup/planMerge';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { t } from '../../i18n';
 import type { RecordType, VaultRecord } from '../../models/vaultRecord';
 
@@ -38,11 +40,15 @@ interface CountProps {
 }
 
 function CountCell({ icon, label, count }: CountProps) {
+  const isNarrow = useIsNarrow();
   return (
     <View
       accessible
       aria-label={`${label}: ${count}`}
-      className="min-w-[33%] grow items-center gap-0.5 px-1 py-2"
+      className={clsx(
+        'items-center gap-0.5 px-1 py-2',
+        isNarrow ? 'w-1/2' : 'min-w-[33%] grow',
+      )}
     >
       <View className="flex-row items-center gap-1.5">
         <Icon

@@ -45,7 +45,7 @@ export function DocumentImageScreen({
         <ImageViewer key={index} uri={image.uri} label={title} />
       )}
       {image.status === 'failed' && (
-        <PreviewFailure body={t('errors.damagedFile')} />
+        <PreviewFailure body={t('files.preview.damaged')} />
       )}
     </Screen>
   );

@@ -16,7 +16,12 @@ import {
 import { t } from '../../i18n';
 import type { IdentityDocument, MedicalCard } from '../../models/documents';
 import { createContentRows } from '../Files/contentRows';
-import { createGridRows, RowList, type ListRow } from '../Files/RowList';
+import {
+  createGridRows,
+  RowList,
+  useColumnCount,
+  type ListRow,
+} from '../Files/RowList';
 import { useItemMenu } from '../Files/useItemMenu';
 import { DocumentTile } from './DocumentFace';
 import { MedicalCardRow } from './MedicalCardRow';
@@ -62,11 +67,13 @@ export function DocumentList({
 }: DocumentListProps) {
   const navigation = useNavigation();
   const { itemMenu, openItemMenu } = useItemMenu();
+  const columnCount = useColumnCount();
   const showsAll = filter === 'all';
 
   const documentRows = createGridRows(
     'documents',
     documents.filter(document => showsAll || document.favourite),
+    columnCount,
     document => (
       <DocumentTile
         document={document}
@@ -82,6 +89,7 @@ export function DocumentList({
       : [];
   const fileRows = createContentRows(
     showsAll ? getContents(tree, null) : getFavourites(tree),
+    columnCount,
     {
       onOpenMenu: openItemMenu,
       getSubtitle: showsAll ? undefined : item => formatItemPath(tree, item),

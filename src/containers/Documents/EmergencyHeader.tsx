@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { formatBloodType } from '../../core/documents/medicalText';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { ColorSchemeContext } from '../../hooks/useTheme';
 import { t } from '../../i18n';
 import type { MedicalCard } from '../../models/documents';
@@ -56,18 +57,23 @@ export function EmergencyHeader() {
 
 export function BloodTypeBanner({ card }: { card: MedicalCard }) {
   const { bloodType, organDonor } = card;
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   return (
     <EmergencySurface>
-      <View className="flex-row items-end justify-between gap-4 px-6 pb-5 pt-1">
-        <View accessible className="shrink">
+      <View
+        className={clsx(
+          'gap-4 px-6 pb-5 pt-1',
+          !isNarrow && 'flex-row items-end justify-between',
+        )}
+      >
+        <View accessible className={bloodType ? 'shrink-0' : 'shrink'}>
           <Text variant="secondaryStrong">{t('medical.bloodType')}</Text>
           {bloodType ? (
             <Text
               variant="display"
               aria-label={formatBloodType(bloodType)}
               maxFontSizeMultiplier={1.2}
-              style={!isCompact && BLOOD_TYPE_STYLE}
+              style={BLOOD_TYPE_STYLE}
             >
               {bloodType.replace('-', '−')}
             </Text>
@@ -75,11 +81,11 @@ export function BloodTypeBanner({ card }: { card: MedicalCard }) {
             <Text variant="heading">{t('medical.notRecorded')}</Text>
           )}
         </View>
-        <View accessible className="shrink items-end">
+        <View accessible className={clsx('shrink', !isNarrow && 'items-end')}>
           <Text variant="secondaryStrong">{t('medical.organDonor')}</Text>
           <Text
             variant={organDonor === 'unset' ? 'heading' : 'title'}
-            className="text-right"
+            className={isNarrow ? 'text-left' : 'text-right'}
           >
             {t(`medical.organDonorOptions.${organDonor}`)}
           </Text>

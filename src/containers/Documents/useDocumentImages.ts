@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { encryptDocumentImage } from '../../core/import/encryptSource';
 import { getImportErrorMessage } from '../../core/import/importErrors';
 import { removeSource } from '../../core/import/importSource';
 import type { ImportSource } from '../../core/import/types';
+import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 import type { RecordEditor } from '../../hooks/useRecordEditor';
 import { useServices } from '../../hooks/useServices';
 import { useVaultSession } from '../../hooks/useVaultSession';
@@ -21,15 +22,8 @@ export function useDocumentImages({ formik }: RecordEditor<DocumentValues>) {
   const dispatch = useVaultDispatch();
   const [isAdding, setIsAdding] = useState(false);
   const [error, setError] = useState<string>();
-  const isMountedRef = useRef(true);
+  const isMountedRef = useIsMountedRef();
   const fileIds = formik.values.imageFileIds;
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
   function updateFileIds(update: (fileIds: string[]) => string[]) {
     void formik.setValues(values => ({

@@ -15,7 +15,7 @@ import type { VaultScreenProps } from '../../routes/vaultStack';
 import { Breadcrumb } from './Breadcrumb';
 import { createContentRows } from './contentRows';
 import { ImportPanel } from './ImportPanel';
-import { RowList } from './RowList';
+import { RowList, useColumnCount } from './RowList';
 import { useAddMenu } from './useAddMenu';
 import { useItemMenu } from './useItemMenu';
 
@@ -25,6 +25,7 @@ export function DirectoryScreen({
 }: VaultScreenProps<'Directory'>) {
   const { directoryId } = route.params;
   const { bottom } = useSafeAreaInsets();
+  const columnCount = useColumnCount();
   const tree = useVaultSelector(selectDirectoryTree);
   const directory = useRecord(['directory'], directoryId ?? '');
   const name = directory?.name ?? t('files.root');
@@ -90,7 +91,9 @@ export function DirectoryScreen({
           />
         ) : (
           <RowList
-            rows={createContentRows(contents, { onOpenMenu: openItemMenu })}
+            rows={createContentRows(contents, columnCount, {
+              onOpenMenu: openItemMenu,
+            })}
           />
         )}
         <ImportPanel />

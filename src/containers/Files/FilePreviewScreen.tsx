@@ -39,18 +39,16 @@ function FileContent({ file, onRetry }: { file: VaultFile; onRetry(): void }) {
         </View>
       );
     case 'failed':
-      return (
+      return content.error instanceof DamagedFileError ? (
+        <PreviewFailure body={t('files.preview.damaged')} />
+      ) : (
         <PreviewFailure
           body={
             content.error instanceof StorageFullError
               ? t('files.preview.storageFull')
               : getErrorMessage(content.error)
           }
-          action={
-            content.error instanceof DamagedFileError
-              ? undefined
-              : { label: t('actions.tryAgain'), onPress: onRetry }
-          }
+          action={{ label: t('actions.tryAgain'), onPress: onRetry }}
         />
       );
     case 'ready':

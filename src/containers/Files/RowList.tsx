@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ListCell } from '../../components/ListCell';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
-const COLUMN_COUNT = 2;
 const SCREEN_MARGIN = 16;
 
 /** One row of a list that mixes labels, group rows and grids. */
@@ -15,20 +15,25 @@ export interface ListRow {
   render(): ReactElement;
 }
 
+export function useColumnCount(): number {
+  return useIsNarrow() ? 1 : 2;
+}
+
 /** Lays `items` out as a grid of equal columns. */
 export function createGridRows<T>(
   type: string,
   items: readonly T[],
+  columnCount: number,
   renderCell: (item: T) => ReactElement,
 ): ListRow[] {
-  const rowCount = Math.ceil(items.length / COLUMN_COUNT);
+  const rowCount = Math.ceil(items.length / columnCount);
   return Array.from({ length: rowCount }, (_, rowIndex) => ({
     key: `${type}.${rowIndex}`,
     type,
     render: () => (
       <View className="flex-row gap-3 pb-3">
-        {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => {
-          const item = items[rowIndex * COLUMN_COUNT + columnIndex];
+        {Array.from({ length: columnCount }, (_, columnIndex) => {
+          const item = items[rowIndex * columnCount + columnIndex];
           return (
             <View key={columnIndex} className="flex-1">
               {item && renderCell(item)}

@@ -72,6 +72,7 @@ export function createDirectoryRows(
 /** The directories as a group, then the files as a grid of thumbnails. */
 export function createContentRows(
   { directories, files }: DirectoryContents,
+  columnCount: number,
   options: ItemOptions,
 ): ListRow[] {
   const renderItem = (item: DirectoryItem) => (
@@ -79,6 +80,6 @@ export function createContentRows(
   );
   return [
     ...createDirectoryRows(directories, renderItem),
-    ...createGridRows('files', files, renderItem),
+    ...createGridRows('files', files, columnCount, renderItem),
   ];
 }

@@ -106,7 +106,7 @@ export const backup = {
         'That passphrase doesn’t open this backup. Check it and try again.',
     },
     createdOn: 'Backed up on {{date}}.',
-    itemCount_zero: 'This backup is empty',
+    itemCount_zero: 'No items found',
     itemCount_one: '1 item found',
     itemCount_other: '{{count, number}} items found',
     contents: 'In this backup',
@@ -121,7 +121,8 @@ export const backup = {
     unchanged: 'Kept as is',
     mergeNote:
       'Where both have the same item, the newer one is kept. Nothing else is deleted.',
-    nothingNew: 'Your vault already has everything in this backup.',
+    nothingNew:
+      'Your vault already has everything that this backup can restore.',
     setupNote: 'Next, choose a passcode for this phone.',
     eraseNote:
       'This backup will replace the vault on this phone that Clasp can’t open.',

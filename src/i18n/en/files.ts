@@ -58,6 +58,7 @@ export const files = {
     decrypting: 'Opening…',
     page: 'Page {{pageNumber, number}} of {{pageCount, number}}',
     failedTitle: 'This file can’t be shown',
+    damaged: 'This file is damaged. Restoring a backup may repair it.',
     unreadable:
       'It’s stored exactly as you added it, but it’s incomplete or in a form that this phone can’t display.',
     storageFull:

@@ -27,7 +27,7 @@ function Illustration({
   const height = isShortWindow ? 88 : 140;
   const size = { height, width: height * ASPECT_RATIOS[shape] };
   return (
-    <View aria-hidden className="mb-2 mt-8">
+    <View aria-hidden className={isShortWindow ? 'mt-5' : 'mb-2 mt-8'}>
       <PaletteSurface
         palette={getPaletteIndex(paletteName)}
         className="absolute rounded-group"

@@ -10,6 +10,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
+import { useIsMountedRef } from '../hooks/useIsMountedRef';
 import { t } from '../i18n';
 import { useHiddenScreen } from './SheetHost';
 import { Text } from './Text';
@@ -57,16 +58,12 @@ interface SheetProps {
  */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
-  const isMountedRef = useRef(true);
+  const isMountedRef = useIsMountedRef();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    isMountedRef.current = true;
     Keyboard.dismiss();
     modalRef.current?.present();
-    return () => {
-      isMountedRef.current = false;
-    };
   }, []);
   useBackButton(onClose);
   useHiddenScreen();

@@ -43,7 +43,7 @@ export const security = {
       none: 'biometrics',
     },
     unlock: 'Unlock with {{name}}',
-    verifyBody: 'Then {{name}} can open this vault too.',
+    verifyBody: 'Then you can also unlock with {{name}}.',
     enabled: 'You can now unlock with {{name}}.',
     promptTitle: 'Unlock Clasp',
     promptCancel: 'Use passcode',
@@ -96,7 +96,7 @@ export const security = {
     },
     storageUnreadable: {
       title: 'Your vault can’t be read',
-      body: 'Clasp couldn’t open its files on this phone. Nothing has been erased. Restarting the phone often helps.',
+      body: 'A file that Clasp needs is missing or damaged. Nothing has been erased. If you have a backup, you can restore it.',
     },
     vaultDamaged: {
       title: 'Your vault is damaged',

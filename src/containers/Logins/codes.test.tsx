@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildLogin, buildTotp } from '../../../test/builders/buildLogin';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
@@ -34,7 +34,7 @@ function findCode(code) {
 }
 
 async function scanText(services, text) {
-  await screen.findByText('Point the camera at the QR code');
+  await waitFor(() => services.views.getProps('CodeScanner'));
   await act(async () => services.views.scanCode({ text, format: 'qr' }));
 }
 

@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { FormTextField } from '../../../components/form/FormTextField';
@@ -21,6 +21,9 @@ import { toCodeValues, toTotp } from './codeValues';
 import type { LoginValues } from './loginForm';
 import { PasteRow } from './PasteRow';
 
+/** UIKit can refuse to present a modal while the editor is still sliding in. */
+const SCREEN_TRANSITION_MS = 600;
+
 function formatFallbackWarning(fallbackFields: TotpOptionName[]): string {
   return [
     ...fallbackFields.map(name => t(`logins.code.fallbacks.${name}`)),
@@ -31,13 +34,23 @@ function formatFallbackWarning(fallbackFields: TotpOptionName[]): string {
 export function CodeSection({ startsScanning }: { startsScanning: boolean }) {
   const { values, getFieldMeta, setFieldValue, setFieldTouched } =
     useFormikContext<LoginValues>();
-  const [isScanning, setIsScanning] = useState(startsScanning);
+  const [isScanning, setIsScanning] = useState(false);
+  // Only the first value counts: removing a code must not reopen the camera.
+  const [opensScanner] = useState(startsScanning);
   const { text } = values.code;
   const result = parseTotpText(text);
   const totp = toTotp(values.code);
   const isTouched = getFieldMeta('code.text').touched;
   // The first typed character is too short to be a secret, but not a mistake.
   const showsFailure = !result.valid && text.length > (isTouched ? 0 : 1);
+
+  useEffect(() => {
+    if (!opensScanner) {
+      return;
+    }
+    const timer = setTimeout(() => setIsScanning(true), SCREEN_TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, [opensScanner]);
 
   /** The options and names of the previous code do not carry over. */
   function replaceCode(newText: string) {

@@ -48,7 +48,7 @@ export function SecretField() {
         <TextField
           {...frameProps}
           multiline
-          isVerbatim
+          isSecret
           variant="monoSmall"
           value={value}
           onChangeText={text => {

@@ -67,6 +67,7 @@ export const scenes: Scene[] = [
     async run(phone, capture) {
       await phone.openTab('Logins');
       await addEntry(phone, /^One-time code, Scan/);
+      await phone.waitForText('Point the camera at the QR code');
       await capture('scan');
       await phone.setDeviceState({ cameraCodeText: 'https://example.com' });
       await phone.waitForText('Not a valid authenticator code');
@@ -94,6 +95,7 @@ export const scenes: Scene[] = [
     async run(phone, capture) {
       await phone.openTab('Logins');
       await addEntry(phone, /^One-time code, Scan/);
+      await phone.waitForText('Clasp can’t use the camera');
       await capture('camera-denied');
       await phone.pressButton('Paste a key instead');
       await phone.fillField(

@@ -5,7 +5,7 @@ import type { Services } from '../device/services';
 
 const SYSTEM_DIALOG_TIMEOUT_SECONDS = 300;
 
-export interface AutoLock {
+interface AutoLock {
   /** Marks the app's own picker or prompt as open until `showDialog` settles. */
   trackSystemDialog<T>(showDialog: () => Promise<T>): Promise<T>;
   /** Records a lifecycle change, and returns whether the vault must lock. */

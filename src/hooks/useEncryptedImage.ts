@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useVaultSession } from './useVaultSession';
 
-export type EncryptedImage =
+type EncryptedImage =
   { status: 'none' | 'loading' | 'failed' } | { status: 'ready'; uri: string };
 
 /** Decrypts a small JPEG, such as a thumbnail, in memory while it is mounted. */

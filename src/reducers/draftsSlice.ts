@@ -5,7 +5,7 @@ import type { VaultThunk } from './store';
 const DRAFTS_ENTRY_NAME = 'drafts';
 
 /** An open editor's unsaved values, and the route that reopens it. */
-export interface Draft {
+interface Draft {
   route: { key: string; name: string; params?: object };
   recordId: string;
   values: object;

@@ -6,7 +6,7 @@ import {
   type VaultRecord,
 } from '../models/vaultRecord';
 
-export interface RecordsState {
+interface RecordsState {
   /** Split by type, so that a save recomputes only its own tab's selectors. */
   byType: Record<RecordType, Record<string, VaultRecord>>;
   damagedRecordIds: string[];

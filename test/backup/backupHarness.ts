@@ -48,7 +48,7 @@ export const LATER = '2026-07-01T00:00:00.000Z';
 
 export type OpenVault = Awaited<ReturnType<typeof openVaultStore>>;
 
-export function hashBytes(bytes: Uint8Array): string {
+function hashBytes(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
 }
 

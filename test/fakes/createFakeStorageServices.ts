@@ -8,7 +8,7 @@ import { FakeKeyStore } from './FakeKeyStore';
 import { FakeSettingsStorage } from './FakeSettingsStorage';
 import { WriteFaults } from './WriteFaults';
 
-export interface FakeStorageServices extends StorageServices {
+interface FakeStorageServices extends StorageServices {
   clock: FakeClock;
   keyStore: FakeKeyStore;
   settingsStorage: FakeSettingsStorage;

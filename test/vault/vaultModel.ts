@@ -17,14 +17,14 @@ interface ModelVault {
 }
 
 /** What the rules say that a phone holds. It knows nothing of keys or files. */
-export interface Model {
+interface Model {
   main: ModelVault | null;
   decoy: ModelVault | null;
   setupVaultId: VaultId | null;
 }
 
 /** `passcode` is the new one. An open vault is asked for its current one. */
-export interface Command {
+interface Command {
   kind: 'setUp' | 'save' | 'change' | 'set' | 'clear' | 'wipe';
   passcode: string;
 }

@@ -12,7 +12,7 @@ export interface DateParts {
   year: string;
 }
 
-export type DatePartsResult =
+type DatePartsResult =
   | { status: 'valid'; date: string }
   | { status: 'empty' | 'incomplete' | 'invalid' };
 

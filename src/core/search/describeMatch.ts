@@ -9,7 +9,7 @@ import { createTypoMatcher } from './typoMatcher';
 const TITLE_VISIBLE_LENGTH = 30;
 const DETAIL_VISIBLE_LENGTH = 18;
 
-export interface MatchDescription {
+interface MatchDescription {
   title: TextSegment[];
   detail: TextSegment[];
 }

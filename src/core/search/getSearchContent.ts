@@ -28,7 +28,7 @@ export interface SearchField {
   aliases?: string[];
 }
 
-export interface SearchContent {
+interface SearchContent {
   title: string;
   /** Shown under the title, and not searched. */
   subtitle: string;

@@ -3,7 +3,7 @@ import { readWidgetSnapshot, type BarcodeCardEntry } from './widgetSnapshot';
 
 const SETTINGS_URL = 'clasp://widgets';
 
-export type WidgetLink =
+type WidgetLink =
   | { target: 'settings' }
   | { target: 'bankCard'; recordId: string }
   | { target: 'scanView'; card: BarcodeCardEntry };

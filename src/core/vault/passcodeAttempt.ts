@@ -16,7 +16,7 @@ export interface PasscodeMatch {
   dataKey: Uint8Array;
 }
 
-export interface Rejection {
+interface Rejection {
   status: 'rejected';
   lockoutSeconds: number;
 }

@@ -63,7 +63,7 @@ export type VaultStatus =
 export type PasscodeFailure =
   { status: 'rejected'; lockoutSeconds: number } | FaultResult;
 
-export type UnlockSuccess = { status: 'success'; session: VaultSession };
+type UnlockSuccess = { status: 'success'; session: VaultSession };
 export type UnlockResult = UnlockSuccess | PasscodeFailure;
 export type PasscodeResult = { status: 'success' } | PasscodeFailure;
 

@@ -128,7 +128,7 @@ export const backup = {
       'This backup will replace the vault on this phone that Clasp can’t open.',
     eraseTitle: 'Replace the vault on this phone?',
     eraseBody:
-      'Once you choose a new passcode, everything in Clasp is erased and this backup takes its place. Anything added since {{date}} is lost.',
+      'Once you choose a new passcode, your vault is erased and this backup takes its place. Anything added since {{date}} is lost.',
     eraseConfirm: 'Erase and restore',
     confirm: 'Restore',
     cancelled: 'Nothing was restored. You can try again in Settings.',

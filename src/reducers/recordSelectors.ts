@@ -7,6 +7,7 @@ import {
   type VaultRecord,
 } from '../models/vaultRecord';
 import { PALETTES } from '../styles/palettes';
+import { findRecord } from './recordsReducer';
 import type { VaultState } from './store';
 
 /** Returns a memoised, unsorted selector of the records that have `types`. */
@@ -15,10 +16,8 @@ export function createRecordsSelector<T extends RecordType>(
 ): (state: VaultState) => RecordOfType<T>[] {
   return createSelector(
     types.map(type => (state: VaultState) => state.records.byType[type]),
-    (...recordMaps) =>
-      recordMaps.flatMap(records =>
-        Object.values(records),
-      ) as RecordOfType<T>[],
+    (...recordLists) =>
+      ([] as VaultRecord[]).concat(...recordLists) as RecordOfType<T>[],
   );
 }
 
@@ -31,10 +30,13 @@ export function selectRecord<T extends RecordType>(
   types: readonly T[],
   recordId: string,
 ): RecordOfType<T> | undefined {
-  const { byType } = state.records;
-  // An id from a deep link is untrusted and could name a prototype member.
-  const type = types.find(type => Object.hasOwn(byType[type], recordId));
-  return type && (byType[type][recordId] as RecordOfType<T>);
+  for (const type of types) {
+    const record = findRecord(state.records.byType[type], recordId);
+    if (record) {
+      return record as RecordOfType<T>;
+    }
+  }
+  return undefined;
 }
 
 /** The palette after that of the newest record that has one of `types`. */
@@ -44,7 +46,7 @@ export function selectNextPalette(
 ): number {
   let newest: VaultRecord | undefined;
   for (const type of types) {
-    for (const record of Object.values(state.records.byType[type])) {
+    for (const record of state.records.byType[type]) {
       if (!newest || record.createdAt >= newest.createdAt) {
         newest = record;
       }

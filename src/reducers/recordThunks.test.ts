@@ -5,7 +5,7 @@ import { RecordLimitError } from '../core/records/errors';
 import { MAX_RECORD_COUNT } from '../models/limits';
 import { draftChanged } from './draftsSlice';
 import { selectRecord } from './recordSelectors';
-import { recordsLoaded } from './recordsSlice';
+import { recordsLoaded } from './recordsReducer';
 import {
   commitRecords,
   deleteUnreferencedFiles,

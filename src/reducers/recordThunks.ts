@@ -21,7 +21,7 @@ import {
   selectNextPalette,
   selectRecord,
 } from './recordSelectors';
-import { recordsCommitted } from './recordsSlice';
+import { recordsCommitted } from './recordsReducer';
 import type { VaultState, VaultThunk } from './store';
 
 interface Change {

@@ -3,7 +3,7 @@ import type { VaultRecord } from '../models/vaultRecord';
 import { loadDrafts, persistDrafts } from './draftsSlice';
 import { loadExtensions } from './extensionsSlice';
 import { loadImportFailures } from './importThunks';
-import { recordsLoaded } from './recordsSlice';
+import { recordsLoaded } from './recordsReducer';
 import { deleteUnreferencedFiles } from './recordThunks';
 import { loadSettings } from './settingsSlice';
 import { syncSnapshotsAfterCommits } from './snapshotThunks';

@@ -11,7 +11,7 @@ import type { Services } from '../device/services';
 import { draftsSlice } from './draftsSlice';
 import { extensionsSlice } from './extensionsSlice';
 import { importsSlice } from './importsSlice';
-import { recordsSlice } from './recordsSlice';
+import { recordsReducer } from './recordsReducer';
 import { remindersSlice } from './remindersSlice';
 import { settingsSlice } from './settingsSlice';
 
@@ -21,7 +21,7 @@ export interface ThunkContext {
 }
 
 const sliceReducer = combineSlices(
-  recordsSlice,
+  { records: recordsReducer },
   draftsSlice,
   settingsSlice,
   extensionsSlice,

@@ -41,7 +41,7 @@ async function pickAndImport(...files) {
   return store.dispatch(importFiles(await pickFiles(...files), 'A'));
 }
 
-const getFiles = () => Object.values(store.getState().records.byType.file);
+const getFiles = () => store.getState().records.byType.file;
 const getFailures = () => store.getState().imports.failures;
 
 async function expectNothingLeft() {
@@ -147,11 +147,16 @@ test('cancels the running and the queued files', async () => {
 });
 
 test('queues files that are picked during an import', async () => {
-  const [first, second] = await pickFiles(LEASE, LEASE);
+  const [first, second] = await pickFiles(LEASE, {
+    ...LEASE,
+    name: 'Bill.pdf',
+  });
   const running = store.dispatch(importFiles([first], 'A'));
   await store.dispatch(importFiles([second], null));
   await running;
-  expect(getFiles().map(file => file.directoryId)).toEqual(['A', null]);
+  expect(
+    Object.fromEntries(getFiles().map(file => [file.name, file.directoryId])),
+  ).toEqual({ 'Lease.pdf': 'A', 'Bill.pdf': null });
 });
 
 test('adds a file to the root if its directory is deleted meanwhile', async () => {

@@ -65,7 +65,7 @@ test('restoring twice writes nothing more', async () => {
 });
 
 test('a merge keeps the items that only the vault has', async () => {
-  const [own, saved] = [buildNote(), buildNote()];
+  const [own, saved] = [buildNote({ id: 'a' }), buildNote({ id: 'b' })];
   const target = await openVaultStore({ records: [own] });
 
   await restoreVault(target, await createBackupFile([saved]));

@@ -9,6 +9,7 @@ import type {
   GradientProps,
   PrivacyCoverProps,
 } from '../../../src/device/views';
+import { THEME_COLORS } from '../../../src/styles/colors';
 
 export function Gradient({ colors }: GradientProps) {
   return (
@@ -70,6 +71,8 @@ export function DatePicker({ value, colorScheme, onChange }: DatePickerProps) {
             border: 0,
             borderRadius: 12,
             font: '16px Manrope-SemiBold',
+            background: THEME_COLORS[colorScheme].fill,
+            color: THEME_COLORS[colorScheme].text,
           }}
         >
           {Array.from({ length: count }, (_, index) => (

@@ -7,6 +7,7 @@ import { readStoredVault } from '../../test/support/setUpVault';
 import { getContents } from '../core/directories/directoryTree';
 import { selectDirectoryTree } from './directorySelectors';
 import { deleteItem, moveItem } from './directoryThunks';
+import { selectRecord } from './recordSelectors';
 
 const NESTED_RECORDS = [
   buildDirectory('A'),
@@ -66,7 +67,7 @@ test('a move advances updatedAt when the clock is behind it', async () => {
 
   await store.dispatch(moveItem(file.id, 'A'));
 
-  expect(store.getState().records.byType.file[file.id].updatedAt).toBe(
+  expect(selectRecord(store.getState(), ['file'], file.id).updatedAt).toBe(
     '2099-01-01T00:00:00.001Z',
   );
 });

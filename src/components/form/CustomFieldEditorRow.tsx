@@ -52,14 +52,14 @@ export function CustomFieldEditorRow({
             value={field.label}
             onChangeText={text => updateField({ label: text })}
             onFocus={onActivate}
-            style={{ paddingTop: 12, paddingBottom: 4 }}
+            style={{ minHeight: 44, paddingTop: 20, paddingBottom: 4 }}
           />
           {field.hidden && field.value && !isRevealed ? (
             <Pressable
               role="button"
               aria-label={t('field.masked', { label })}
               onPress={() => setIsRevealed(true)}
-              className="pb-3 active:opacity-60"
+              className="min-h-touch active:opacity-60"
             >
               <Text variant="mono">{MASK}</Text>
             </Pressable>
@@ -77,7 +77,12 @@ export function CustomFieldEditorRow({
                 updateField({ value: text });
               }}
               onFocus={onActivate}
-              style={{ paddingTop: 0, paddingBottom: 12, maxHeight: 240 }}
+              style={{
+                minHeight: 44,
+                maxHeight: 240,
+                paddingTop: 0,
+                paddingBottom: 20,
+              }}
             />
           )}
         </View>

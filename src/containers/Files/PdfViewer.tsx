@@ -98,10 +98,10 @@ export function PdfViewer({ uri }: { uri: string }) {
       />
       {pageCount > 0 && (
         <View
-          className="absolute mb-4 self-center rounded-full bg-text px-4 py-2"
+          className="absolute mb-4 self-center rounded-full border border-border bg-fill px-4 py-2"
           style={{ bottom, pointerEvents: 'none' }}
         >
-          <Text variant="secondaryStrong" color="background">
+          <Text variant="secondaryStrong">
             {t('files.preview.page', { pageNumber, pageCount })}
           </Text>
         </View>
